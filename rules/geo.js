@@ -1,0 +1,58 @@
+import ngeohash from 'ngeohash';
+
+export const INDIA_BOUNDS = { south: 6, north: 37.5, west: 68, east: 97.5 };
+export const KM_PER_DEGREE = 111.195;
+
+const STEPS_PER_DEGREE = 200;
+const toRadians = (degrees) => (degrees * Math.PI) / 180;
+
+/** Rounds to 0.005°, about 500 m, so that nothing stored reveals a home's exact point. */
+export const blurPosition = ({ lat, lon }) => ({
+  lat: Math.round(lat * STEPS_PER_DEGREE) / STEPS_PER_DEGREE,
+  lon: Math.round(lon * STEPS_PER_DEGREE) / STEPS_PER_DEGREE,
+});
+
+export const geohashOf = ({ lat, lon }) => ngeohash.encode(lat, lon, 7);
+
+/** The cell, about 1.2 × 0.6 km, that safety reports and posts belong to. */
+export const areaKeyOf = ({ lat, lon }) => ngeohash.encode(lat, lon, 6);
+
+export const centreOf = (geohash) => {
+  const { latitude, longitude } = ngeohash.decode(geohash);
+  return { lat: latitude, lon: longitude };
+};
+
+export const kmPerDegreeOfLongitude = (lat) => KM_PER_DEGREE * Math.cos(toRadians(lat));
+
+export const distanceKm = (from, to) => {
+  const haversine =
+    Math.sin(toRadians(to.lat - from.lat) / 2) ** 2 +
+    Math.cos(toRadians(from.lat)) *
+      Math.cos(toRadians(to.lat)) *
+      Math.sin(toRadians(to.lon - from.lon) / 2) ** 2;
+  return (2 * Math.asin(Math.sqrt(haversine)) * 180 * KM_PER_DEGREE) / Math.PI;
+};
+
+const clamp = (value, low, high) => Math.min(Math.max(value, low), high);
+
+/** The 5-character geohash cells, about 5 km wide, that a circle touches. */
+export const cellsTouching = (centre, radiusKm) => {
+  // A little slack: a cell too many costs a look-up, a cell too few loses results.
+  const reach = radiusKm * 1.01;
+  const latSpan = reach / KM_PER_DEGREE;
+  const lonSpan = reach / kmPerDegreeOfLongitude(centre.lat);
+  const { lat, lon } = centre;
+  return ngeohash
+    .bboxes(lat - latSpan, lon - lonSpan, lat + latSpan, lon + lonSpan, 5)
+    .filter((cell) => {
+      const [south, west, north, east] = ngeohash.decode_bbox(cell);
+      const nearest = { lat: clamp(lat, south, north), lon: clamp(lon, west, east) };
+      return distanceKm(centre, nearest) <= reach;
+    });
+};
+
+export const isInIndia = ({ lat, lon }) =>
+  lat >= INDIA_BOUNDS.south &&
+  lat <= INDIA_BOUNDS.north &&
+  lon >= INDIA_BOUNDS.west &&
+  lon <= INDIA_BOUNDS.east;
