@@ -3,7 +3,7 @@ import { crossCheck } from './crossCheck.js';
 import { siftOffices, withoutMetroDoubts } from './doubts.js';
 import { readCities, readLocalities } from './labelled.js';
 import { layOffices, layTowns } from './layers.js';
-import { officeFinder, withNearbyPins, withPins } from './pins.js';
+import { distinctPins, officeFinder, withNearbyPins, withPins } from './pins.js';
 import { readOffices, readTowns } from './sources.js';
 
 const unlessEmpty = (list) => (list?.length > 0 ? list : undefined);
@@ -36,7 +36,7 @@ const offices = layOffices(trusted, { cities, localities, towns });
 const places = [...cities, ...withNearbyPins(localities, trusted), ...towns];
 const bytes = writeBundle({ places: places.map(toBundled), offices });
 
-const countPins = (rows) => new Set(rows.flatMap(({ pin, pins }) => pins ?? pin)).size;
+const countPins = (rows) => distinctPins(rows).length;
 const { figures, disagreements } = crossCheck({ cities, localities, plausible, geoNamesTowns });
 
 console.log(

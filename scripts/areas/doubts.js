@@ -1,5 +1,6 @@
 import { distanceKm, isInIndia } from '../../rules/geo.js';
 import { nearestWithin } from '../../server/src/areas/nearest.js';
+import { sortingDistrictOf } from './pins.js';
 import { groupBy, median, middleOf, shareOf } from './statistics.js';
 
 const MOST_OFFICES_AT_A_POINT = 2;
@@ -65,12 +66,18 @@ export const metroLocalityAt = (localities, point) => nearestWithin(localities, 
  * a labelled locality of its PIN code or, where there is none, the PIN code's other offices.
  */
 export const withoutMetroDoubts = (offices, localities) =>
-  keepByGroup(offices, pinOf, (group) => {
-    const witnesses = localities.filter(({ pins }) => pins.includes(group[0].pin));
-    return group.filter((office) => {
-      const isInMetro = metroLocalityAt(localities, office);
-      if (witnesses.length === 0) return !isInMetro || isBackedByPeers(office, group);
-      const isOutlyingVillage = office.isBranch && !isInMetro;
-      return nearestWithin(witnesses, office, isOutlyingVillage ? PIN_REACH.leastKm : WITNESS_KM);
+  keepByGroup(offices, sortingDistrictOf, (district) => {
+    const isInMetro = (office) => metroLocalityAt(localities, office);
+    // This catches a city office whose point has strayed into the countryside.
+    const isMetroDistrict = shareOf(district, isInMetro) >= 0.5;
+
+    return keepByGroup(district, pinOf, (group) => {
+      const witnesses = localities.filter(({ pins }) => pins.includes(group[0].pin));
+      return group.filter((office) => {
+        const isUrban = isInMetro(office) || (isMetroDistrict && !office.isBranch);
+        return witnesses.length > 0
+          ? nearestWithin(witnesses, office, isUrban ? WITNESS_KM : PIN_REACH.leastKm)
+          : !isUrban || isBackedByPeers(office, group);
+      });
     });
   });

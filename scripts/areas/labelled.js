@@ -6,6 +6,8 @@ import { keyOf } from '../../server/src/areas/names.js';
 const DATA = new URL('../../server/data/', import.meta.url);
 const FARTHEST_LOCALITY_KM = 55;
 
+const listIn = (cell = '') => cell.split('|').filter(Boolean);
+
 // No field holds a comma or a quote, so a split reads these files.
 const readPlaces = (path) => {
   const [columns, ...rows] = readFileSync(new URL(path, DATA), 'utf8')
@@ -20,12 +22,12 @@ const readPlaces = (path) => {
     if (cells.length !== columns.length || !isInIndia(position)) {
       throw new Error(`${path}: cannot read "${cells}"`);
     }
-    const spellings = row.spellings.split('|').filter(Boolean);
+    const spellings = listIn(row.spellings);
     for (const name of [row.name, ...spellings]) {
       if (seen.has(keyOf(name))) throw new Error(`${path}: "${name}" is there twice`);
       seen.add(keyOf(name));
     }
-    return { ...row, ...position, spellings };
+    return { ...row, ...position, spellings, pins: listIn(row.pins) };
   });
 };
 

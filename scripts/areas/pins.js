@@ -7,8 +7,8 @@ const SAME_PLACE_KM = { locality: 5, other: 15 };
 const SAME_SORTING_DISTRICT_KM = { locality: 25, other: 80 };
 const NEARBY_PIN_KM = 2;
 
-const distinctPins = (offices) => [...new Set(offices.map(({ pin }) => pin))].sort();
-const sortingDistrictOf = ({ pin }) => pin.slice(0, 3);
+export const distinctPins = (rows) => [...new Set(rows.flatMap(({ pin, pins }) => pins ?? pin ?? []))].sort();
+export const sortingDistrictOf = ({ pin }) => pin.slice(0, 3);
 
 const middlesBy = (offices, groupOf) =>
   new Map([...groupBy(offices, groupOf)].map(([group, members]) => [group, middleOf(members)]));
@@ -42,9 +42,9 @@ export const officeFinder = ({ offices, plausible }) => {
 };
 
 export const withPins = (places, officesOf) =>
-  places.map((place) => ({ ...place, pins: distinctPins(officesOf(place)) }));
+  places.map((place) => ({ ...place, pins: distinctPins([place, ...officesOf(place)]) }));
 
-/** Kharadi has no office of its name, yet 411014 should find it. */
+/** Most localities have no office of their name, yet the PIN code next door should find them. */
 export const withNearbyPins = (localities, trustedOffices) => {
   const middles = [...middlesBy(trustedOffices, ({ pin }) => pin)];
   return localities.map((locality) => ({

@@ -10,6 +10,7 @@ const STATE_NAMES = {
 };
 // "Alur S.O (Hassan)" and "Eroor SO Kollam": the office's grade, and whatever follows it.
 const OFFICE_GRADE = /\s(?:[SBHP]\.? ?O|G\.?P\.?O|EDSO|EDBO|MDG)\b.*|\(.*/i;
+const RAILWAY_STATION = / R\.? ?S\.?$/i;
 const NOT_A_PLACE = /\b(?:counter|cell|BPC|NDC|NSH|sorting|parcel|postal|delivery|RMS)\b/i;
 const READABLE_NAME = /^[A-Za-z\d][A-Za-z\d .'&/-]+$/;
 
@@ -19,7 +20,7 @@ const titleCased = (text) => capitalised(text.toLowerCase());
 const stateNamed = (name) => STATE_NAMES[name] ?? name;
 
 const placeNameOf = ({ area, district }) => {
-  const name = area.replace(OFFICE_GRADE, '').replace(/\s+/g, ' ').replace(/\W+$/, '').trim();
+  const name = area.replace(OFFICE_GRADE, '').replace(RAILWAY_STATION, '').replace(/\s+/g, ' ').replace(/\W+$/, '').trim();
   const ending = ` ${district.toLowerCase()}`;
   // "Lajpat Nagar South Delhi" loses its district; "New Delhi" and "Navi Mumbai" keep theirs.
   const short = name.toLowerCase().endsWith(ending)
