@@ -8,6 +8,11 @@ export const areaSearchQuery = z.object({
   limit: pageQuery.shape.limit,
 });
 
+export const citySearchQuery = z.object({
+  q: line({ min: 0, max: 100 }).default(''),
+  limit: pageQuery.shape.limit,
+});
+
 export const positionQuery = z.object({ lat: latitude, lon: longitude });
 
 export const areaReply = z.object({

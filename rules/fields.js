@@ -74,9 +74,11 @@ const geohashOfLength = (min, max) =>
 export const geohash = geohashOfLength(4, 12);
 export const areaKey = geohashOfLength(6, 6);
 
+export const UPLOAD_URL = /^\/media\/[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
+
 /** The `url` that `POST /media` returned. */
 export const upload = (missing = 'Add a photo.') =>
-  z.string(missing).regex(/^\/media\/[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/, missing);
+  z.string(missing).min(1, { error: missing, abort: true }).regex(UPLOAD_URL, 'A photo has not been uploaded yet. Wait for it, retry it or remove it.');
 
 /** A list in which a repeated entry counts once. */
 export const setOf = (list) => list.overwrite((entries) => [...new Set(entries)]);
@@ -85,7 +87,7 @@ export const uploads = ({ min = 0, max }) => {
   const tooFew = `Add at least ${counted(Math.max(min, 1), 'photo')}.`;
   return setOf(
     z
-      .array(upload('Upload this photo again.'), tooFew)
+      .array(upload(), tooFew)
       .min(min, tooFew)
       .max(max, `Add at most ${counted(max, 'photo')}.`),
   );

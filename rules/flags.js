@@ -1,0 +1,30 @@
+import * as z from 'zod';
+import { choice, id, oneOf, paragraph, timestamp, uuid } from './fields.js';
+
+export const FLAG_TARGETS = {
+  post: 'post',
+  comment: 'comment',
+  safety_report: 'safety report',
+  listing: 'listing',
+  item: 'item',
+  thread: 'chat',
+  user: 'person',
+};
+
+/** This many different people hide a post, comment or safety report until it is reviewed. */
+export const FLAGS_TO_HIDE = 3;
+
+export const flagInput = z.object({
+  targetType: choice(FLAG_TARGETS, 'This cannot be reported.'),
+  targetId: id,
+  reason: paragraph({ missing: 'Tell us what is wrong.', max: 1000 }),
+});
+
+export const flagReply = z.object({
+  id: uuid,
+  targetType: oneOf(FLAG_TARGETS),
+  targetId: uuid,
+  reporterId: uuid,
+  reason: z.string(),
+  createdAt: timestamp,
+});

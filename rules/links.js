@@ -1,0 +1,14 @@
+/** Paths in the app that notifications and shared links point to. Its screens declare them too. */
+export const links = {
+  kyc: '/verification',
+  profile: '/profile',
+  listing: (id) => `/listing/${id}`,
+  item: (id) => `/item/${id}`,
+  thread: (id) => `/chat/${id}`,
+  post: (id) => `/post/${id}`,
+  areaSafety: (areaKey) => `/safety/${areaKey}`,
+  myFraudReports: '/my-fraud-reports',
+  property: (id) => `/property/${id}`,
+  maintenance: '/repairs',
+  maintenanceRequest: (id) => `/repair/${id}`,
+};

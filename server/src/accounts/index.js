@@ -1,0 +1,13 @@
+import { accountRoutes } from './routes.js';
+import { createAccounts } from './service.js';
+
+export const accountsTopic = (parts) => {
+  const service = createAccounts(parts);
+  return {
+    service,
+    routes: accountRoutes,
+    tasks: { sweepCodes: service.sweepCodes },
+    schedule: { sweepCodes: '20 * * * *' },
+    flaggable: { user: { find: service.findReported } },
+  };
+};

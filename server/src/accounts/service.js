@@ -1,0 +1,68 @@
+import { firstNameOf } from '../../../rules/names.js';
+import { conflict, validated } from '../core/errors.js';
+import { newProfileInput } from '../../../rules/accounts.js';
+import { createCodes } from './codes.js';
+import * as queries from './queries.js';
+
+const NAME_IS_FIXED = {
+  pending: 'Your name is being checked against your ID, so it cannot change just now.',
+  approved: 'Your name is verified. To change it, send your ID again from Verification.',
+};
+
+export const createAccounts = (parts) => {
+  const { db, clock, push, log, sessions, media } = parts;
+  const codes = createCodes(parts);
+
+  const update = (tx, userId, changes) =>
+    queries.updateUser(tx, userId, {
+      ...changes,
+      firstName: changes.name && firstNameOf(changes.name),
+    });
+
+  // A push gateway that is down must not keep anyone from signing in.
+  const registerDevice = (userId) =>
+    push.registerDevice(userId).catch((err) => log.warn({ err }, 'device not registered'));
+
+  return {
+    sendCode: codes.send,
+    sweepCodes: codes.sweep,
+    update,
+    find: queries.findUser,
+    /** Also serialises whatever counts one person's records, such as a quota. */
+    lock: queries.lockUser,
+
+    profile: (user) => queries.findProfile(db, user.id),
+
+    signIn: async ({ phone, code }) => {
+      await codes.redeem(phone, code);
+      const { id } = await queries.findOrCreateUser(db, phone, clock.now());
+      const pushToken = await registerDevice(id);
+      const tokens = await db.transaction((tx) => sessions.begin(tx, id, pushToken));
+      return { ...tokens, user: await queries.findProfile(db, id) };
+    },
+
+    editProfile: ({ id }, { acceptedTerms, ...changes }) =>
+      db.transaction(async (tx) => {
+        const user = await queries.lockUser(tx, id);
+        const fixed = changes.name && changes.name !== user.name && NAME_IS_FIXED[user.kycStatus];
+        if (fixed) throw conflict('name_verified', fixed, { name: fixed });
+
+        if (!user.termsAcceptedAt) {
+          validated(newProfileInput, { ...changes, acceptedTerms });
+          sessions.announceChange(tx, { userId: id });
+        }
+        if (changes.avatarUrl !== undefined) {
+          const fields = { avatarUrl: changes.avatarUrl };
+          await media.attach(tx, { recordId: id, ownerId: id, fields, audience: 'public' });
+        }
+        await update(tx, id, { ...changes, termsAcceptedAt: user.termsAcceptedAt ?? clock.now() });
+        return queries.findProfile(tx, id);
+      }),
+
+    findReported: async (tx, id) => {
+      const user = await queries.findUser(tx, id);
+      const photos = user?.avatarUrl ? [user.avatarUrl] : [];
+      return user?.name && { authorId: id, title: user.name, text: user.city, photos };
+    },
+  };
+};

@@ -1,0 +1,3 @@
+import { areaRoutes } from './routes.js';
+
+export const areasTopic = () => ({ routes: areaRoutes });

@@ -1,0 +1,3 @@
+import { createAudit } from './service.js';
+
+export const auditTopic = (parts) => ({ service: createAudit(parts) });

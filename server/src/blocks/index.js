@@ -1,0 +1,4 @@
+import { blockRoutes } from './routes.js';
+import { createBlocks } from './service.js';
+
+export const blocksTopic = (parts) => ({ service: createBlocks(parts), routes: blockRoutes });

@@ -1,0 +1,64 @@
+import { describeWait } from '../../../rules/time.js';
+
+/** A refusal whose message is meant for the user. */
+export class Refusal extends Error {
+  constructor(status, code, message, { fields, retryAfter } = {}) {
+    super(message);
+    Object.assign(this, { status, code, fields, retryAfter });
+  }
+
+  toJSON() {
+    return { code: this.code, message: this.message, fields: this.fields };
+  }
+}
+
+export const signedOut = (code = 'signed_out', message = 'Sign in to continue.') =>
+  new Refusal(401, code, message);
+
+export const forbidden = (code, message) => new Refusal(403, code, message);
+
+export const notFound = (noun) => new Refusal(404, 'not_found', `This ${noun} is not available.`);
+
+export const conflict = (code, message, fields) => new Refusal(409, code, message, { fields });
+
+export const tooLarge = (message) => new Refusal(413, 'too_large', message);
+
+export const invalid = (fields) =>
+  new Refusal(422, 'invalid', Object.values(fields)[0], { fields });
+
+export const tooOften = (message, retryAfter) =>
+  new Refusal(429, 'too_often', `${message} Try again in ${describeWait(retryAfter)}.`, {
+    retryAfter,
+  });
+
+export const unavailable = (code, message) => new Refusal(503, code, message);
+
+/** The value, or a 404 if there is none. */
+export const found = (value, noun) => {
+  if (!value) throw notFound(noun);
+  return value;
+};
+
+/** The input as `schema` reads it, or a 422 with one sentence for each field at fault. */
+export const validated = (schema, input) => {
+  const { data, error } = schema.safeParse(input);
+  if (!error) return data;
+  const fields = {};
+  for (const { path, message } of error.issues) fields[path[0] ?? 'body'] ??= message;
+  throw invalid(fields);
+};
+
+// Connection failures, a server shutting down and a cancelled statement.
+const DATABASE_DOWN = /^(ECONN|ETIMEDOUT|08|53300|57)/;
+
+/** What the user is told of any error. Only a Refusal's own words ever leave the server. */
+export const asRefusal = (error) => {
+  if (error instanceof Refusal) return error;
+  if (error.statusCode === 413) return tooLarge('This is too large to send.');
+  if (error.statusCode === 400) return invalid({ body: 'The request could not be read.' });
+  if (error.statusCode < 500) return new Refusal(error.statusCode, 'bad_request', error.message);
+  if (DATABASE_DOWN.test(error.code)) {
+    return unavailable('unavailable', 'Pakka is busy just now. Try again in a moment.');
+  }
+  return new Refusal(500, 'server_error', 'Something went wrong on our side. Try again.');
+};

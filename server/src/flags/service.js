@@ -1,0 +1,54 @@
+import { FLAG_TARGETS, FLAGS_TO_HIDE } from '../../../rules/flags.js';
+import { forbidden, found } from '../core/errors.js';
+import * as queries from './queries.js';
+
+/**
+ * Reports by users. Each topic hands in, for its target type:
+ * - `find(db, id, reporter)`: `{authorId, title, text, photos, link}`, or nothing if the reporter
+ *   cannot see it. Without a reporter it is for a moderator, so hidden content is found too.
+ * - `hide(tx, id)`, if enough flags hide it; `restore(tx, id)` for when a moderator keeps it
+ * - `takeDown(tx, id, reason)` for when a moderator does not
+ */
+export const createFlags = ({ clock, moderation, notifications, handedIn }) => ({
+  raise: async (tx, reporter, { targetType, targetId, reason }) => {
+    const noun = FLAG_TARGETS[targetType];
+    const target = handedIn.flaggable[targetType];
+    const { authorId } = found(await target?.find(tx, targetId, reporter), noun);
+    if (authorId === reporter.id) throw forbidden('own_content', 'You cannot report yourself.');
+
+    // Joining the case locks its row, so parallel flags are counted one after another.
+    const { id: caseId } = await moderation.open(tx, {
+      kind: 'content',
+      targetType,
+      targetId,
+      subjectId: authorId,
+    });
+    const flag = await queries.insertFlag(tx, {
+      caseId,
+      targetType,
+      targetId,
+      reason,
+      reporterId: reporter.id,
+      createdAt: clock.now(),
+    });
+    const { count } = await queries.countFreshFlaggers(tx, caseId);
+    if (count >= FLAGS_TO_HIDE) await target.hide?.(tx, targetId);
+    return flag;
+  },
+
+  contentCase: {
+    describe: (db, { targetType, targetId }) => handedIn.flaggable[targetType].find(db, targetId),
+
+    decide: async (tx, { targetType, targetId, subjectId }, { approved, note }) => {
+      const target = handedIn.flaggable[targetType];
+      if (approved) return target.restore?.(tx, targetId);
+
+      await target.takeDown?.(tx, targetId, note);
+      const title = target.takeDown
+        ? `Your ${FLAG_TARGETS[targetType]} was taken down`
+        : 'A warning from our moderators';
+      const link = (await target.find(tx, targetId))?.link;
+      if (subjectId) await notifications.send(tx, subjectId, { title, body: note, link });
+    },
+  },
+});

@@ -1,0 +1,7 @@
+import { kycRoutes } from './routes.js';
+import { createKyc } from './service.js';
+
+export const kycTopic = (parts) => {
+  const service = createKyc(parts);
+  return { service, routes: kycRoutes, cases: { kyc: service.reviewCase } };
+};

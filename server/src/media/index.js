@@ -1,0 +1,12 @@
+import { mediaRoutes } from './routes.js';
+import { createMedia } from './service.js';
+
+export const mediaTopic = (parts) => {
+  const service = createMedia(parts);
+  return {
+    service,
+    routes: mediaRoutes,
+    tasks: { sweepMedia: service.sweep },
+    schedule: { sweepMedia: '30 * * * *' },
+  };
+};

@@ -1,0 +1,57 @@
+import { conflict, forbidden, found } from '../core/errors.js';
+import * as queries from './queries.js';
+import { createScreening } from './screening.js';
+
+/**
+ * Cases for a person to decide. Each topic hands in, for its kind of case:
+ * - `lock(tx, case)`, if its own code also changes cases, so that both take locks in one order
+ * - `describe(db, case)`: what the moderator is shown
+ * - `decide(tx, case, {approved, note, publicSummary})`: applies the decision and tells its subject
+ */
+export const createModeration = (parts) => {
+  const { db, clock, audit, handedIn } = parts;
+
+  return {
+    ...createScreening(parts),
+
+    /** Opens a case, or adds the reasons to the one already open on that target. */
+    open: (tx, { kind, targetType = kind, targetId, subjectId, reasons = [] }) =>
+      queries.openOrJoinCase(tx, {
+        kind,
+        targetType,
+        targetId,
+        subjectId,
+        reasons,
+        openedAt: clock.now(),
+      }),
+
+    /** Drops the open case on `{kind, targetId}`, whose target has changed or gone. */
+    withdraw: (tx, target) => queries.withdrawCase(tx, target, clock.now()),
+
+    queue: (query) => queries.pageOfOpenCases(db, query),
+
+    decide: (moderator, caseId, { decision, note = null, publicSummary }) =>
+      db.transaction(async (tx) => {
+        const pending = found(await queries.findCase(tx, caseId), 'case');
+        if (pending.subjectId === moderator.id) {
+          throw forbidden('own_case', 'Another moderator must decide your own case.');
+        }
+        const topic = handedIn.cases[pending.kind];
+        const approved = decision === 'approve';
+        await topic.lock?.(tx, pending);
+        const decided = await queries.closeCase(tx, caseId, {
+          status: approved ? 'approved' : 'rejected',
+          note,
+          decidedBy: moderator.id,
+          decidedAt: clock.now(),
+        });
+        if (!decided) throw conflict('already_decided', 'This case is already closed.');
+
+        await topic.decide(tx, decided, { approved, note, publicSummary });
+        const { targetType, targetId, subjectId } = decided;
+        const entry = { actorId: moderator.id, action: decision, targetType, targetId, subjectId };
+        await audit.record(tx, { ...entry, note });
+        return decided;
+      }),
+  };
+};

@@ -1,0 +1,31 @@
+import { notificationReply } from '../../../rules/notifications.js';
+import { addJob } from '../core/jobs.js';
+import * as queries from './queries.js';
+
+export const createNotifications = ({ db, clock, live, push }) => ({
+  /**
+   * Tells a user something, if and when `tx` commits: an inbox row, a live event and, unless it is
+   * `quiet`, a push that is retried until it is taken. `link` is the app's path for the subject.
+   * Give `aboutUserId` when the text names or quotes another person.
+   */
+  send: async (tx, userId, { quiet = false, urgency = 'low', ...content }) => {
+    const row = await queries.insertNotification(tx, {
+      ...content,
+      userId,
+      urgency,
+      createdAt: clock.now(),
+    });
+    const priority = urgency === 'emergency' ? -1 : 0;
+    if (!quiet) await addJob(tx, 'pushNotification', { id: row.id }, { priority });
+    tx.afterCommit(() => live.toUser(userId, 'notification:new', notificationReply.parse(row)));
+  },
+
+  push: async ({ id }) => {
+    const notification = await queries.findNotification(db, id);
+    if (!notification) return;
+    const { userId, title, body, urgency, link } = notification;
+    await push.notify(userId, { title, body, urgency, link });
+  },
+
+  inbox: (user, paging) => queries.pageOfInbox(db, user.id, paging),
+});

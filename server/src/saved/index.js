@@ -1,0 +1,4 @@
+import { savedRoutes } from './routes.js';
+import { createSaved } from './service.js';
+
+export const savedTopic = (parts) => ({ service: createSaved(parts), routes: savedRoutes });

@@ -1,0 +1,67 @@
+import { createAllowances } from './core/allowances.js';
+import { migrate, openDatabase, openPool } from './core/database.js';
+import { createIdempotency } from './core/idempotency.js';
+import { startWorker } from './core/jobs.js';
+import { createLive } from './core/live.js';
+import { createRates } from './core/rates.js';
+import { createAi } from './gateways/ai.js';
+import { createApi } from './http/api.js';
+import { serveSockets } from './http/sockets.js';
+import { assembleTopics } from './topics.js';
+
+/**
+ * Migrates the database and assembles one node: API, sockets and jobs. The entry point hands in
+ * the outside world: `gateways` (`sms`, `push`, `ai`), a flydrive `disk`, the `clock` and the `log`.
+ */
+export const createServer = async ({ settings, gateways, disk, clock, log }) => {
+  await migrate(settings.databaseUrl, log);
+  const db = openDatabase(settings.databaseUrl, log);
+  // The job queue and live events each hold a connection open, so they have a pool of their own.
+  const pool = openPool(settings.databaseUrl, log, { max: 6 });
+
+  const { parts, routes } = assembleTopics({
+    settings,
+    db,
+    disk,
+    clock,
+    log,
+    sms: gateways.sms,
+    push: gateways.push,
+    ai: createAi({ gateway: gateways.ai, timeoutMs: settings.aiTimeoutMs, log }),
+    live: createLive({ pool, log }),
+    rates: createRates({ clock }),
+    allowances: createAllowances({ db, clock }),
+    idempotency: createIdempotency({ db, clock }),
+  });
+  const { tasks, schedule, events } = parts.handedIn;
+  tasks.sweepLimits = () => Promise.all([parts.allowances.sweep(), parts.idempotency.sweep()]);
+  schedule.sweepLimits = '40 * * * *';
+
+  const api = await createApi(parts);
+  for (const topicRoutes of routes) api.register(topicRoutes, parts);
+  parts.live.io.attach(api.server);
+  serveSockets(parts, events);
+  api.addHook('preClose', async () => {
+    // Closing the transport, not the socket, makes apps reconnect by themselves.
+    parts.live.io.engine.close();
+  });
+
+  let worker;
+  return {
+    api,
+    parts,
+
+    /** Starts jobs and listens. Gives the address. */
+    start: async () => {
+      worker = await startWorker({ pool, tasks, schedule, log });
+      return api.listen({ host: settings.host, port: settings.port });
+    },
+
+    /** Finishes the requests and jobs in hand, then lets go of everything. */
+    stop: async () => {
+      await Promise.all([api.close(), worker?.stop()]);
+      await parts.live.io.close();
+      await Promise.all([db.close(), pool.end()]);
+    },
+  };
+};

@@ -1,0 +1,54 @@
+import { LRUCache } from 'lru-cache';
+import { ACCESS_LIFETIME } from '../../../rules/accounts.js';
+import { roomOfUser } from '../core/live.js';
+import { tokenHash } from '../core/secrets.js';
+import * as queries from './queries.js';
+
+// Nodes tell each other of every change. This bounds the harm if one such message is lost.
+const TRUST_MS = 5000;
+const CHANGED = 'caller:changed';
+
+/** Who holds each access token, remembered briefly so that most requests cost no query. */
+export const createCallers = ({ db, clock, live }) => {
+  const known = new LRUCache({ max: 20_000, ttl: TRUST_MS });
+  let changesSeen = 0;
+
+  const forget = ({ userId, sessionId, disconnect }) => {
+    changesSeen += 1;
+    for (const [token, caller] of known.entries()) if (caller.id === userId) known.delete(token);
+    if (!disconnect) return;
+    const { adapter, sockets } = live.io.sockets;
+    for (const socketId of [...(adapter.rooms.get(roomOfUser(userId)) ?? [])]) {
+      const socket = sockets.get(socketId);
+      if (!sessionId || socket.data.user.sessionId === sessionId) socket.disconnect(true);
+    }
+  };
+  live.io.on(CHANGED, forget);
+
+  const lookUp = async (token) => {
+    const changesBefore = changesSeen;
+    const row = await queries.findCaller(db, tokenHash(token));
+    const caller = row && { ...row, expiresAt: Date.parse(row.issuedAt) + ACCESS_LIFETIME };
+    // A row read while something changed may already be stale.
+    if (caller && changesSeen === changesBefore) known.set(token, caller);
+    return caller;
+  };
+
+  return {
+    /** `{id, sessionId, isModerator, isSuspended, hasProfile}`, or null. */
+    identify: async (token) => {
+      const caller = known.get(token) ?? (await lookUp(token));
+      return caller && caller.expiresAt > clock.now() ? caller : null;
+    },
+
+    /**
+     * Call when what `identify` gives for a user changes. With `disconnect`, their sockets are
+     * closed on every node: all of them, or those of `sessionId`.
+     */
+    announceChange: (tx, change) =>
+      tx.afterCommit(() => {
+        forget(change);
+        live.io.serverSideEmit(CHANGED, change);
+      }),
+  };
+};

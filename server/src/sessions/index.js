@@ -1,0 +1,12 @@
+import { sessionRoutes } from './routes.js';
+import { createSessions } from './service.js';
+
+export const sessionsTopic = (parts) => {
+  const service = createSessions(parts);
+  return {
+    service,
+    routes: sessionRoutes,
+    tasks: { sweepSessions: service.sweep },
+    schedule: { sweepSessions: '10 21 * * *' },
+  };
+};

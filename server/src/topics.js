@@ -1,0 +1,53 @@
+import { accountsTopic } from './accounts/index.js';
+import { areasTopic } from './areas/index.js';
+import { auditTopic } from './audit/index.js';
+import { blocksTopic } from './blocks/index.js';
+import { flagsTopic } from './flags/index.js';
+import { kycTopic } from './kyc/index.js';
+import { listingsTopic } from './listings/index.js';
+import { mediaTopic } from './media/index.js';
+import { moderationTopic } from './moderation/index.js';
+import { notificationsTopic } from './notifications/index.js';
+import { savedTopic } from './saved/index.js';
+import { sessionsTopic } from './sessions/index.js';
+
+// Built in this order. Each is handed the services of those above it, under these names.
+const TOPICS = {
+  audit: auditTopic,
+  sessions: sessionsTopic,
+  media: mediaTopic,
+  notifications: notificationsTopic,
+  moderation: moderationTopic,
+  flags: flagsTopic,
+  accounts: accountsTopic,
+  blocks: blocksTopic,
+  areas: areasTopic,
+  kyc: kycTopic,
+  listings: listingsTopic,
+  saved: savedTopic,
+};
+
+/**
+ * What a topic may hand in beside its `service` and `routes`, each as an object by name:
+ * - `tasks`: queued jobs; `schedule`: cron patterns for those of them that recur
+ * - `events`: socket events
+ * - `cases`: by kind, how a moderation case is shown and what its decision does
+ * - `flaggable`: by target type, what reporting it does
+ * - `onBlock`, `onSuspend`: what follows a block or a suspension, or its lifting
+ */
+const CONTRIBUTIONS = ['tasks', 'schedule', 'events', 'cases', 'flaggable', 'onBlock', 'onSuspend'];
+
+/** Gives `core` with every service added, and `handedIn`, which is complete once all are built. */
+export const assembleTopics = (core) => {
+  const handedIn = Object.fromEntries(CONTRIBUTIONS.map((kind) => [kind, {}]));
+  const parts = { ...core, handedIn };
+  const routes = [];
+
+  for (const [name, build] of Object.entries(TOPICS)) {
+    const topic = build(parts);
+    parts[name] = topic.service;
+    if (topic.routes) routes.push(topic.routes);
+    for (const kind of CONTRIBUTIONS) Object.assign(handedIn[kind], topic[kind]);
+  }
+  return { parts, routes };
+};
