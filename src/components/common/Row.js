@@ -1,0 +1,16 @@
+import { View } from 'react-native';
+
+/** Children side by side. With `spread`, the first and last go to the two ends. */
+const Row = ({ gap = 8, align = 'center', wrap = false, spread = false, style, ...props }) => (
+  <View
+    style={[
+      { alignItems: align, flexDirection: 'row', gap },
+      wrap && { flexWrap: 'wrap' },
+      spread && { justifyContent: 'space-between' },
+      style,
+    ]}
+    {...props}
+  />
+);
+
+export default Row;

@@ -1,0 +1,5 @@
+import TextField from './TextField';
+
+const RupeeField = (props) => <TextField prefix="₹" inputMode="numeric" {...props} />;
+
+export default RupeeField;

@@ -1,0 +1,11 @@
+import { listingLifecycle } from '../../rules/listings';
+import { createPublishingHooks } from './publishing';
+
+export const listingHooks = createPublishingHooks('listings', listingLifecycle);
+
+export const {
+  useSearch: useListingSearch,
+  useMine: useMyListings,
+  useOne: useListing,
+  useSave: useSaveListing,
+} = listingHooks;

@@ -1,0 +1,29 @@
+import './withoutEval';
+import { Fragment } from 'react';
+import { KeyboardAvoidingView, ScrollView, TextInput } from 'react-native';
+import { toast } from '../../utils/toast';
+import DateInput from './DateInput';
+import PhotoViewer from './PhotoViewer';
+import SheetFrame from './SheetFrame';
+import { tokenVault } from './tokenVault';
+
+/** The phone's parts have the same names and props. */
+export const browserParts = {
+  Root: Fragment,
+  SheetHost: Fragment,
+  SheetFrame,
+  SheetTextInput: TextInput,
+  FormScrollView: ScrollView,
+  KeyboardAvoidingView,
+  DateInput,
+  PhotoViewer,
+  tokenVault,
+  staffScreens: [],
+  fileForUpload: async (uri) => (await fetch(uri)).blob(),
+  // A page cannot open the browser's settings.
+  openSettings: null,
+  shareLink: async ({ url }) => {
+    await navigator.clipboard.writeText(url);
+    toast.done('Link copied');
+  },
+};

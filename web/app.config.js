@@ -1,0 +1,3 @@
+import entryConfig from '../entryConfig.cjs';
+
+export default entryConfig('..');
