@@ -4,9 +4,7 @@ import pg from 'pg';
 // As psql does. The driver's own default is $USER, which a container may not set.
 pg.defaults.user = userInfo().username;
 
-export const devDatabaseUrl = () =>
-  process.env.DATABASE_URL ||
-  'postgres://localhost/pakka_dev';
+export const devDatabaseUrl = () => process.env.DATABASE_URL || 'postgres://localhost/pakka_dev';
 
 /** The address of another database on the same server. */
 export const siblingUrl = (databaseUrl, name) =>

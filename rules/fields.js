@@ -78,7 +78,10 @@ export const UPLOAD_URL = /^\/media\/[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/
 
 /** The `url` that `POST /media` returned. */
 export const upload = (missing = 'Add a photo.') =>
-  z.string(missing).min(1, { error: missing, abort: true }).regex(UPLOAD_URL, 'A photo has not been uploaded yet. Wait for it, retry it or remove it.');
+  z
+    .string(missing)
+    .min(1, { error: missing, abort: true })
+    .regex(UPLOAD_URL, 'A photo has not been uploaded yet. Wait for it, retry it or remove it.');
 
 /** A list in which a repeated entry counts once. */
 export const setOf = (list) => list.overwrite((entries) => [...new Set(entries)]);

@@ -22,4 +22,7 @@ export const secondsUntilRoom = (usedAt, { max, per }, now) => {
 };
 
 /** The calendar date in India at `time`, as YYYY-MM-DD. */
-export const dateInIndia = (time) => shifted(time, 5.5 * HOUR).toISOString().slice(0, 10);
+export const dateInIndia = (time) =>
+  shifted(time, 5.5 * HOUR)
+    .toISOString()
+    .slice(0, 10);

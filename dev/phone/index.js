@@ -6,7 +6,10 @@ import StandInOverlay from '../overlay/StandInOverlay';
 
 // On a phone "localhost" is the phone. The server runs where the bundler does.
 const [bundlerHost] = Constants.expoConfig.hostUri.split(':');
-const parts = { ...phoneParts, apiUrl: `http://${bundlerHost}:${process.env.EXPO_PUBLIC_API_PORT}` };
+const parts = {
+  ...phoneParts,
+  apiUrl: `http://${bundlerHost}:${process.env.EXPO_PUBLIC_API_PORT}`,
+};
 
 registerRootComponent(() => (
   <App parts={parts}>

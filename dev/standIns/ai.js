@@ -1,14 +1,12 @@
 import { once } from 'node:events';
+import { agreement } from './answers/agreement.js';
+import { estimate } from './answers/estimate.js';
+import { moderate } from './answers/moderate.js';
 
 export const AI_MODES = ['pass', 'flag', 'error', 'hang'];
 
 // A fixed answer for each task, by the task's name.
-const ANSWERS = {
-  moderate: (input, mode) =>
-    mode === 'flag'
-      ? { verdict: 'flag', reasons: ['It may ask for money before a visit.'] }
-      : { verdict: 'pass', reasons: [] },
-};
+const ANSWERS = { agreement, estimate, moderate };
 
 export const createAiStandIn = () => {
   const ai = {

@@ -7,7 +7,8 @@ const SAME_PLACE_KM = { locality: 5, other: 15 };
 const SAME_SORTING_DISTRICT_KM = { locality: 25, other: 80 };
 const NEARBY_PIN_KM = 2;
 
-export const distinctPins = (rows) => [...new Set(rows.flatMap(({ pin, pins }) => pins ?? pin ?? []))].sort();
+export const distinctPins = (rows) =>
+  [...new Set(rows.flatMap(({ pin, pins }) => pins ?? pin ?? []))].sort();
 export const sortingDistrictOf = ({ pin }) => pin.slice(0, 3);
 
 const middlesBy = (offices, groupOf) =>

@@ -20,7 +20,12 @@ const titleCased = (text) => capitalised(text.toLowerCase());
 const stateNamed = (name) => STATE_NAMES[name] ?? name;
 
 const placeNameOf = ({ area, district }) => {
-  const name = area.replace(OFFICE_GRADE, '').replace(RAILWAY_STATION, '').replace(/\s+/g, ' ').replace(/\W+$/, '').trim();
+  const name = area
+    .replace(OFFICE_GRADE, '')
+    .replace(RAILWAY_STATION, '')
+    .replace(/\s+/g, ' ')
+    .replace(/\W+$/, '')
+    .trim();
   const ending = ` ${district.toLowerCase()}`;
   // "Lajpat Nagar South Delhi" loses its district; "New Delhi" and "Navi Mumbai" keep theirs.
   const short = name.toLowerCase().endsWith(ending)

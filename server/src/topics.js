@@ -1,13 +1,24 @@
 import { accountsTopic } from './accounts/index.js';
+import { adsTopic } from './ads/index.js';
+import { agreementsTopic } from './agreements/index.js';
 import { areasTopic } from './areas/index.js';
 import { auditTopic } from './audit/index.js';
 import { blocksTopic } from './blocks/index.js';
+import { chatTopic } from './chat/index.js';
+import { communityTopic } from './community/index.js';
+import { deskTopic } from './desk/index.js';
+import { estimatesTopic } from './estimates/index.js';
 import { flagsTopic } from './flags/index.js';
+import { fraudTopic } from './fraud/index.js';
+import { itemsTopic } from './items/index.js';
 import { kycTopic } from './kyc/index.js';
 import { listingsTopic } from './listings/index.js';
+import { maintenanceTopic } from './maintenance/index.js';
 import { mediaTopic } from './media/index.js';
 import { moderationTopic } from './moderation/index.js';
 import { notificationsTopic } from './notifications/index.js';
+import { propertiesTopic } from './properties/index.js';
+import { safetyTopic } from './safety/index.js';
 import { savedTopic } from './saved/index.js';
 import { sessionsTopic } from './sessions/index.js';
 
@@ -25,6 +36,17 @@ const TOPICS = {
   kyc: kycTopic,
   listings: listingsTopic,
   saved: savedTopic,
+  items: itemsTopic,
+  ads: adsTopic,
+  fraud: fraudTopic,
+  chat: chatTopic,
+  safety: safetyTopic,
+  community: communityTopic,
+  estimates: estimatesTopic,
+  agreements: agreementsTopic,
+  properties: propertiesTopic,
+  maintenance: maintenanceTopic,
+  desk: deskTopic,
 };
 
 /**

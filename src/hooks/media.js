@@ -46,7 +46,8 @@ export const usePhotoPicker = ({ id, limit, isSelfie, onPicked }) => {
 
   const finish = (uris) => {
     useDrafts.setState({ pickingFor: null });
-    if (uris.length > limit) toast.failed({ message: `There was room for only ${limit} of those.` });
+    if (uris.length > limit)
+      toast.failed({ message: `There was room for only ${limit} of those.` });
     if (uris.length > 0) onPicked(uris.slice(0, limit));
   };
 

@@ -44,7 +44,8 @@ export const usePhotoList = ({ form, name, purpose, isSingle }) => {
     // Not even its owner may read a verification document back.
     preview: localCopies[entry] ?? (purpose === 'kyc' && isUploaded(entry) ? null : entry),
     progress: progress[entry],
-    onRetry: !isUploaded(entry) && progress[entry] === undefined ? () => sendAll([entry]) : undefined,
+    onRetry:
+      !isUploaded(entry) && progress[entry] === undefined ? () => sendAll([entry]) : undefined,
     onRemove: () => change((list) => list.filter((other) => other !== entry)),
   }));
 

@@ -56,7 +56,9 @@ export const createPublishingHooks = (collection, lifecycle) => {
       const remember = useRemember();
       return async (values, attemptKey) => {
         const draft = !badgeCovers(badge, lifecycle.badgeNeeded(values));
-        return remember(await (id ? api.edit(id, values) : api.create({ ...values, draft }, attemptKey)));
+        return remember(
+          await (id ? api.edit(id, values) : api.create({ ...values, draft }, attemptKey)),
+        );
       };
     },
 

@@ -19,7 +19,8 @@ export const locateDevice = async () => {
   if (!granted) throw new Error('Location is off for Pakka. Type your area instead.');
 
   const position =
-    (await Location.getLastKnownPositionAsync({ maxAge: 10 * MINUTE })) ?? (await currentPosition());
+    (await Location.getLastKnownPositionAsync({ maxAge: 10 * MINUTE })) ??
+    (await currentPosition());
   if (!position) throw new Error("We couldn't find your location. Type your area instead.");
   return blurPosition({ lat: position.coords.latitude, lon: position.coords.longitude });
 };

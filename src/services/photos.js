@@ -17,7 +17,11 @@ const explainFailure = (error) => {
 /** Each gives the local addresses of the chosen photos: none if the person backed out. */
 export const photoSources = {
   library: async ({ limit }) => {
-    const options = { mediaTypes: ['images'], allowsMultipleSelection: limit > 1, selectionLimit: limit };
+    const options = {
+      mediaTypes: ['images'],
+      allowsMultipleSelection: limit > 1,
+      selectionLimit: limit,
+    };
     return urisIn(await ImagePicker.launchImageLibraryAsync(options).catch(explainFailure));
   },
 

@@ -1,6 +1,9 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { QueryClient } from '@tanstack/react-query';
-import { persistQueryClientRestore, persistQueryClientSubscribe } from '@tanstack/react-query-persist-client';
+import {
+  persistQueryClientRestore,
+  persistQueryClientSubscribe,
+} from '@tanstack/react-query-persist-client';
 import { DAY, SECOND } from '../../rules/time';
 import { deviceStorage } from '../stores/device';
 
@@ -38,7 +41,8 @@ const withFirstPages = (query) => {
 
 /** The profile, then the most recently fetched queries that fit. */
 export const serializeCache = (cache) => {
-  const byWorth = (a, b) => isProfile(b) - isProfile(a) || b.state.dataUpdatedAt - a.state.dataUpdatedAt;
+  const byWorth = (a, b) =>
+    isProfile(b) - isProfile(a) || b.state.dataUpdatedAt - a.state.dataUpdatedAt;
   let room = STORED_CHARACTERS;
   const queries = cache.clientState.queries
     .map(withFirstPages)

@@ -23,7 +23,11 @@ export const openSocket = (apiUrl) => {
   socket.on('connect_error', async (error) => {
     if (socket.active) return;
     const isRenewed =
-      error.data?.code === 'signed_out' && (await renewTokens().then(() => true, () => false));
+      error.data?.code === 'signed_out' &&
+      (await renewTokens().then(
+        () => true,
+        () => false,
+      ));
     connectAfter(isRenewed ? 0 : RETRY_MS);
   });
   socket.on('disconnect', () => socket.active || connectAfter(0));

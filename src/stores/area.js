@@ -6,7 +6,10 @@ const RECENT_KEPT = 5;
 
 export const rememberArea = (area) =>
   useChosenArea.setState(({ recent }) => ({
-    recent: [area, ...recent.filter(({ geohash }) => geohash !== area.geohash)].slice(0, RECENT_KEPT),
+    recent: [area, ...recent.filter(({ geohash }) => geohash !== area.geohash)].slice(
+      0,
+      RECENT_KEPT,
+    ),
   }));
 
 export const chooseArea = (area) => useChosenArea.setState({ area });

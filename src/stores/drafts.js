@@ -6,7 +6,9 @@ export const useDrafts = createDeviceStore('drafts', { forms: {}, pickingFor: nu
 export const readDraft = (key) => useDrafts.getState().forms[key];
 
 export const saveDraft = (key, changes) =>
-  useDrafts.setState(({ forms }) => ({ forms: { ...forms, [key]: { ...forms[key], ...changes } } }));
+  useDrafts.setState(({ forms }) => ({
+    forms: { ...forms, [key]: { ...forms[key], ...changes } },
+  }));
 
 export const dropDraft = (key) =>
   useDrafts.setState(({ forms: { [key]: dropped, ...forms } }) => ({ forms }));

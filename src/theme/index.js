@@ -35,7 +35,12 @@ export const fonts = {
   extraBold: 'Inter_800ExtraBold',
 };
 
-const face = (fontFamily, fontSize, lineHeight, color) => ({ fontFamily, fontSize, lineHeight, color });
+const face = (fontFamily, fontSize, lineHeight, color) => ({
+  fontFamily,
+  fontSize,
+  lineHeight,
+  color,
+});
 
 export const textStyles = {
   hero: { ...face(fonts.extraBold, 28, 35, colors.ink), letterSpacing: -0.5 },

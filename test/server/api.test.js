@@ -13,9 +13,13 @@ after(server.stop);
 
 test('the OpenAPI document is made from the schemas that validate', async () => {
   const { paths } = await ok(server.nobody.get('/openapi.json'));
-  const { rent } = paths['/listings'].post.requestBody.content['application/json'].schema.properties;
+  const { rent } =
+    paths['/listings'].post.requestBody.content['application/json'].schema.properties;
   assert.deepEqual(rent, { type: 'integer', minimum: 500, maximum: 1_000_000 });
-  assert.deepEqual(Object.keys(paths).filter((path) => path.startsWith('/dev')), []);
+  assert.deepEqual(
+    Object.keys(paths).filter((path) => path.startsWith('/dev')),
+    [],
+  );
 });
 
 test('logs hold no phone, code or token', async () => {
@@ -54,5 +58,8 @@ test("areas are found as they are typed, the user's city first", async () => {
   const kharadi = await firstFor('q=khar&city=pune');
   assert.deepEqual([kharadi.name, kharadi.city], ['Kharadi', 'Pune']);
   assert.equal((await firstFor('q=khar&city=Mumbai')).city, 'Mumbai');
-  assert.deepEqual(await ok(chitra.get(`/areas/nearest?lat=${kharadi.lat}&lon=${kharadi.lon}`)), kharadi);
+  assert.deepEqual(
+    await ok(chitra.get(`/areas/nearest?lat=${kharadi.lat}&lon=${kharadi.lon}`)),
+    kharadi,
+  );
 });

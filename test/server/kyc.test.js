@@ -89,6 +89,8 @@ test('only moderators read the files, and each view is logged', async () => {
   await refused(farah.get(documents.idImagePath), 404);
   await refused(server.nobody.get(documents.idImagePath), 401);
 
-  const views = await server.db.rows(sql`select actor_id, action from audit_log where subject_id = ${farah.id}`);
+  const views = await server.db.rows(
+    sql`select actor_id, action from audit_log where subject_id = ${farah.id}`,
+  );
   assert.deepEqual(views, [{ actorId: moderator.id, action: 'view_document' }]);
 });

@@ -81,7 +81,10 @@ for (const sort of ['newest', 'rent_asc', 'rent_desc']) {
       page = await ok(search(`sort=${sort}&limit=2&cursor=${page.nextCursor}`));
       seen.push(...page.items);
     }
-    assert.deepEqual(seen.map(({ id }) => id), expected.map(({ id }) => id));
+    assert.deepEqual(
+      seen.map(({ id }) => id),
+      expected.map(({ id }) => id),
+    );
   });
 }
 

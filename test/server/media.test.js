@@ -37,7 +37,10 @@ for (const purpose of Object.keys(PURPOSES)) {
 }
 
 test('a large photo gets a display size and a thumbnail', async () => {
-  const url = await lata.upload('photo', await plainPicture({ width: 4000, height: 3000 }).png().toBuffer());
+  const url = await lata.upload(
+    'photo',
+    await plainPicture({ width: 4000, height: 3000 }).png().toBuffer(),
+  );
   const widthOf = async (path) => (await sharp(await ok(lata.get(path))).metadata()).width;
   assert.deepEqual([await widthOf(url), await widthOf(thumbnailOf(url))], [1600, 640]);
 });

@@ -30,7 +30,10 @@ test('publishing needs an ID, and a rental a property document too', async () =>
 
   const ira = await server.verified('Ira Shah');
   await refused(ira.post('/listings', await listingBody(ira)), 403, 'kyc_required');
-  assert.equal((await postListing(server, ira, { kind: 'flatmate', type: 'room' })).status, 'active');
+  assert.equal(
+    (await postListing(server, ira, { kind: 'flatmate', type: 'room' })).status,
+    'active',
+  );
 });
 
 test('a draft waits for verification, then is published', async () => {
@@ -55,7 +58,12 @@ test('an invalid form saves nothing, even as a draft', async () => {
 });
 
 test('input as people type it is stored clean', async () => {
-  const typed = { rent: ' ₹२५,०००', deposit: '1.5 Lakh', type: '2bhk', description: ' Nice\u0000 ' };
+  const typed = {
+    rent: ' ₹२५,०००',
+    deposit: '1.5 Lakh',
+    type: '2bhk',
+    description: ' Nice\u0000 ',
+  };
   const { rent, deposit, type, description } = await postListing(server, lata, typed);
   assert.deepEqual([rent, deposit, type, description], [25000, 150000, '2BHK', 'Nice']);
 });
@@ -118,7 +126,10 @@ test("a moderator's verdict applies only to the version that they saw", async ()
   await ok(lata.patch(`/listings/${listing.id}`, { description: 'Pay first.' }));
 
   const moderator = await server.moderator();
-  await refused(moderator.post(`/moderation/cases/${stale.id}/decision`, { decision: 'approve' }), 409);
+  await refused(
+    moderator.post(`/moderation/cases/${stale.id}/decision`, { decision: 'approve' }),
+    409,
+  );
   assert.equal(await settledStatus(listing), 'pending_moderation');
 });
 
@@ -159,7 +170,9 @@ test('the limit of 20 holds under parallel submits, and at resume', async () => 
   await ok(owner.post(`/listings/${paused.id}/pause`));
 
   const body = await listingBody(owner);
-  const statuses = await statusesOf(Array.from({ length: 24 }, () => owner.post('/listings', body)));
+  const statuses = await statusesOf(
+    Array.from({ length: 24 }, () => owner.post('/listings', body)),
+  );
   assert.deepEqual(statuses, [...Array(20).fill(201), ...Array(4).fill(409)]);
   await refused(owner.post(`/listings/${paused.id}/resume`), 409, 'limit_reached');
 });

@@ -9,7 +9,8 @@ const server = await startTestServer();
 after(server.stop);
 
 const refresh = ({ refreshToken }) => server.nobody.post('/auth/refresh', { refreshToken });
-const readProfile = ({ accessToken }, url = server.url) => createClient(url, accessToken).get('/me');
+const readProfile = ({ accessToken }, url = server.url) =>
+  createClient(url, accessToken).get('/me');
 
 test('an access token lasts 15 minutes and a refresh token 90 days', async () => {
   const { tokens } = await server.signUp('Asha Rao');
@@ -52,7 +53,9 @@ test('signing out acts at once on every node, and leaves other devices alone', a
 
   await refused(readProfile(phone.tokens), 401);
   await refused(readProfile(phone.tokens, otherNode.url), 401);
-  await assert.rejects(server.connect(phone.tokens.accessToken), { message: 'Sign in to continue.' });
+  await assert.rejects(server.connect(phone.tokens.accessToken), {
+    message: 'Sign in to continue.',
+  });
   assert.equal((await ok(tablet.get('/me'))).pushTokens.length, 1);
   assert.ok(tabletSocket.connected);
 });

@@ -28,7 +28,10 @@ export const accountRoutes = async (api, { accounts }) => {
 
   api.get(
     '/me',
-    { config: { access: 'account' }, schema: { summary: 'My profile', response: { 200: meReply } } },
+    {
+      config: { access: 'account' },
+      schema: { summary: 'My profile', response: { 200: meReply } },
+    },
     ({ user }) => accounts.profile(user),
   );
 

@@ -1,4 +1,9 @@
-import { areaReply, areaSearchQuery, citySearchQuery, positionQuery } from '../../../rules/areas.js';
+import {
+  areaReply,
+  areaSearchQuery,
+  citySearchQuery,
+  positionQuery,
+} from '../../../rules/areas.js';
 import { pageOf } from '../../../rules/paging.js';
 import { found } from '../core/errors.js';
 import { wholePage } from '../core/paging.js';

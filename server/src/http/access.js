@@ -9,7 +9,8 @@ export const assertNotSuspended = (user) => {
 };
 
 export const assertHasProfile = (user) => {
-  if (!user.hasProfile) throw forbidden('profile_required', 'Finish setting up your profile first.');
+  if (!user.hasProfile)
+    throw forbidden('profile_required', 'Finish setting up your profile first.');
 };
 
 /** What each value of a route's `config.access` asks of a signed-in user. */

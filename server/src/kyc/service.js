@@ -1,4 +1,9 @@
-import { firstSubmissionInput, submissionCaseReply, submissionInput, withPropertyDoc } from '../../../rules/kyc.js';
+import {
+  firstSubmissionInput,
+  submissionCaseReply,
+  submissionInput,
+  withPropertyDoc,
+} from '../../../rules/kyc.js';
 import { links } from '../../../rules/links.js';
 import { dateInIndia } from '../../../rules/time.js';
 import { conflict, validated } from '../core/errors.js';
@@ -24,7 +29,12 @@ export const createKyc = ({ db, clock, accounts, media, moderation, notification
     // Submissions add up: a new ID leaves an earlier property check, and its date, standing.
     const keepsBadge = level === 'id' && user.badge?.level === 'landlord';
     const badge = keepsBadge ? user.badge : { level, verifiedOn: dateInIndia(clock.now()) };
-    await accounts.update(tx, user.id, { name, badge, kycStatus: 'approved', kycRejectReason: null });
+    await accounts.update(tx, user.id, {
+      name,
+      badge,
+      kycStatus: 'approved',
+      kycRejectReason: null,
+    });
     return APPROVED[level];
   };
 
@@ -41,7 +51,12 @@ export const createKyc = ({ db, clock, accounts, media, moderation, notification
         accounts.find(db, id),
         queries.listSubmissions(db, id),
       ]);
-      return { status: user.kycStatus, rejectReason: user.kycRejectReason, badge: user.badge, latest };
+      return {
+        status: user.kycStatus,
+        rejectReason: user.kycRejectReason,
+        badge: user.badge,
+        latest,
+      };
     },
 
     submit: async (tx, { id: userId }, input) => {
@@ -64,7 +79,13 @@ export const createKyc = ({ db, clock, accounts, media, moderation, notification
         submittedAt: clock.now(),
       });
       const { id } = submission;
-      await media.attach(tx, { recordId: id, ownerId: userId, fields, purpose: 'kyc', audience: 'staff' });
+      await media.attach(tx, {
+        recordId: id,
+        ownerId: userId,
+        fields,
+        purpose: 'kyc',
+        audience: 'staff',
+      });
       await moderation.open(tx, { kind: 'kyc', targetId: id, subjectId: userId });
       if (!user.badge) {
         await accounts.update(tx, userId, { kycStatus: 'pending', kycRejectReason: null });

@@ -12,5 +12,7 @@ export const conditionsFor = ({ kind, type, rentMin, rentMax, furnishing, gender
   rentMin != null && sql`r.rent >= ${rentMin}`,
   rentMax != null && sql`r.rent <= ${rentMax}`,
   furnishing && sql`r.furnishing = ${furnishing}`,
-  genderPref && genderPref !== 'any' && sql`coalesce(r.gender_pref, 'any') in ('any', ${genderPref})`,
+  genderPref &&
+    genderPref !== 'any' &&
+    sql`coalesce(r.gender_pref, 'any') in ('any', ${genderPref})`,
 ];

@@ -21,7 +21,11 @@ const within = (side) => ({ width: side, height: side, fit: 'inside', withoutEnl
 /** Each of SIZES from an upload: upright, and with none of its metadata. */
 export const renderSizes = async (bytes) => {
   const upload = () => sharp(bytes, { limitInputPixels: false, failOn: 'error' });
-  const header = bytes.length > 0 && (await upload().metadata().catch(() => null));
+  const header =
+    bytes.length > 0 &&
+    (await upload()
+      .metadata()
+      .catch(() => null));
   if (!header || !PHOTO_FORMATS.includes(header.format)) throw unreadable();
   if (header.width * header.height > MAX_UPLOAD_MEGAPIXELS * 1e6) {
     throw tooLarge(`A photo can have at most ${MAX_UPLOAD_MEGAPIXELS} megapixels.`);

@@ -7,7 +7,8 @@ import * as queries from './queries.js';
 
 const SWEEP_BATCH = 200;
 
-const fileKey = ({ id, purpose }, size) => `${purpose}/${id.slice(0, 2)}/${id}${SIZES[size].suffix}`;
+const fileKey = ({ id, purpose }, size) =>
+  `${purpose}/${id.slice(0, 2)}/${id}${SIZES[size].suffix}`;
 const idOf = (url) => url.slice('/media/'.length);
 const forEachSize = (action) => Promise.all(Object.keys(SIZES).map(action));
 
@@ -37,7 +38,10 @@ export const createMedia = ({ db, disk, clock, audit }) => ({
    * of any it had. Each must be the owner's own upload for `purpose`. Beside the owner and
    * `viewerIds`, the `audience` is everyone (`public`), moderators (`staff`) or nobody (`private`).
    */
-  attach: async (tx, { recordId, ownerId, fields, audience, purpose = 'photo', viewerIds = [] }) => {
+  attach: async (
+    tx,
+    { recordId, ownerId, fields, audience, purpose = 'photo', viewerIds = [] },
+  ) => {
     const wanted = Object.entries(fields).flatMap(([field, urls]) =>
       [urls ?? []].flat().map((url) => ({ field, id: idOf(url) })),
     );
@@ -83,7 +87,8 @@ export const createMedia = ({ db, disk, clock, audit }) => ({
     // Rows go only once their files have, so a failure leaves them for the next run.
     const eraseBatch = async (tx) => {
       const unused = await queries.deleteUnused(tx, uploadedBefore, SWEEP_BATCH);
-      for (const picture of unused) await forEachSize((size) => disk.delete(fileKey(picture, size)));
+      for (const picture of unused)
+        await forEachSize((size) => disk.delete(fileKey(picture, size)));
       return unused.length;
     };
     while ((await db.transaction(eraseBatch)) === SWEEP_BATCH);

@@ -22,7 +22,11 @@ export const createReview = ({ db, clock, media, moderation, notifications }, ki
   };
 
   const reject = async (tx, record, changes) => {
-    await queries.update(tx, record.id, { ...changes, status: rejectedStatus, updatedAt: clock.now() });
+    await queries.update(tx, record.id, {
+      ...changes,
+      status: rejectedStatus,
+      updatedAt: clock.now(),
+    });
     await media.setAudience(tx, record.id, 'staff');
   };
 
@@ -79,7 +83,9 @@ export const createReview = ({ db, clock, media, moderation, notifications }, ki
     flaggable: {
       [noun]: {
         find: async (tx, id, reporter) => {
-          const record = await (reporter ? queries.findReadable(tx, reporter, id) : queries.find(tx, id));
+          const record = await (reporter
+            ? queries.findReadable(tx, reporter, id)
+            : queries.find(tx, id));
           return (
             record && {
               authorId: record.ownerId,

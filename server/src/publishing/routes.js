@@ -2,7 +2,11 @@ import { idParams } from '../../../rules/fields.js';
 import { pageOf, pageQuery } from '../../../rules/paging.js';
 
 const actionsOf = ({ moves }) =>
-  new Set(Object.values(moves).flatMap(Object.keys).filter((action) => action !== 'edit'));
+  new Set(
+    Object.values(moves)
+      .flatMap(Object.keys)
+      .filter((action) => action !== 'edit'),
+  );
 
 /** The routes that listings and items both have, under the name of `kind.table`. */
 export const addPublishingRoutes = (api, service, kind) => {
@@ -25,7 +29,11 @@ export const addPublishingRoutes = (api, service, kind) => {
   api.get(
     `/me/${table}`,
     {
-      schema: { summary: `My ${table}`, querystring: pageQuery, response: { 200: pageOf(ownReply) } },
+      schema: {
+        summary: `My ${table}`,
+        querystring: pageQuery,
+        response: { 200: pageOf(ownReply) },
+      },
     },
     ({ user, query }) => service.listOwn(user, query),
   );

@@ -1,6 +1,11 @@
 import * as z from 'zod';
 import { id } from '../../../rules/fields.js';
-import { cellsTouching, centreOf, KM_PER_DEGREE, kmPerDegreeOfLongitude } from '../../../rules/geo.js';
+import {
+  cellsTouching,
+  centreOf,
+  KM_PER_DEGREE,
+  kmPerDegreeOfLongitude,
+} from '../../../rules/geo.js';
 import { cursorTime, readCursor, toPage } from '../core/paging.js';
 import { allOf, column, empty, join, raw, sql } from '../core/sql.js';
 import { shownTo } from './queries.js';

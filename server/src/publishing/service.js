@@ -61,7 +61,12 @@ export const createPublishing = (parts, kind) => {
     }
     if (COUNTED_STATUSES.includes(status)) await assertMayPublish(tx, owner, changed);
 
-    await queries.update(tx, record.id, { ...changes, status, rejectReason: null, updatedAt: clock.now() });
+    await queries.update(tx, record.id, {
+      ...changes,
+      status,
+      rejectReason: null,
+      updatedAt: clock.now(),
+    });
     await cancel(tx, record);
     if (status === IN_REVIEW) await request(tx, changed);
     return queries.find(tx, record.id);

@@ -34,7 +34,11 @@ export const createSessions = (parts) => {
     ...callers,
 
     begin: async (tx, userId, pushToken) => {
-      const { id } = await queries.insertSession(tx, { userId, pushToken, refreshedAt: clock.now() });
+      const { id } = await queries.insertSession(tx, {
+        userId,
+        pushToken,
+        refreshedAt: clock.now(),
+      });
       return issueTokens(tx, id, null);
     },
 

@@ -12,19 +12,40 @@ const VARIANTS = {
   warning: { ...tones.danger, fill: colors.white },
 };
 
-const Button = ({ title, icon, variant = 'primary', size = 'md', loading = false, disabled = false, grow = false, style, ...props }) => {
+const Button = ({
+  title,
+  icon,
+  variant = 'primary',
+  size = 'md',
+  loading = false,
+  disabled = false,
+  grow = false,
+  style,
+  ...props
+}) => {
   const { fill, border, text } = VARIANTS[variant];
   return (
     <Touchable
       aria-label={title}
       aria-busy={loading}
       disabled={disabled || loading}
-      style={[styles.button, styles[size], grow && styles.grow, { backgroundColor: fill, borderColor: border }, style]}
+      style={[
+        styles.button,
+        styles[size],
+        grow && styles.grow,
+        { backgroundColor: fill, borderColor: border },
+        style,
+      ]}
       {...props}
     >
       {loading && <ActivityIndicator aria-hidden color={text} />}
       {icon && !loading && <Icon name={icon} size={size === 'sm' ? 18 : 20} color={text} />}
-      <Text variant={size === 'sm' ? 'label' : 'strong'} color={text} align="center" style={styles.title}>
+      <Text
+        variant={size === 'sm' ? 'label' : 'strong'}
+        color={text}
+        align="center"
+        style={styles.title}
+      >
         {title}
       </Text>
     </Touchable>

@@ -3,7 +3,12 @@ import { space } from '../../theme';
 
 /** One line of chips that scrolls sideways, out to the screen's edges. */
 const ChipBar = ({ children }) => (
-  <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.bar} contentContainerStyle={styles.chips}>
+  <ScrollView
+    horizontal
+    showsHorizontalScrollIndicator={false}
+    style={styles.bar}
+    contentContainerStyle={styles.chips}
+  >
     {children}
   </ScrollView>
 );

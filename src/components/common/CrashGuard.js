@@ -14,6 +14,8 @@ const Apology = ({ resetErrorBoundary }) => (
   </Page>
 );
 
-const CrashGuard = ({ children }) => <ErrorBoundary FallbackComponent={Apology}>{children}</ErrorBoundary>;
+const CrashGuard = ({ children }) => (
+  <ErrorBoundary FallbackComponent={Apology}>{children}</ErrorBoundary>
+);
 
 export default CrashGuard;

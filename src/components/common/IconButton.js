@@ -5,7 +5,11 @@ import Touchable from './Touchable';
 
 /** `raised` is a white disc, for use over a photo. */
 const IconButton = ({ icon, label, variant = 'plain', color = colors.ink, style, ...props }) => (
-  <Touchable aria-label={label} style={[styles.button, variant === 'raised' && styles.raised, style]} {...props}>
+  <Touchable
+    aria-label={label}
+    style={[styles.button, variant === 'raised' && styles.raised, style]}
+    {...props}
+  >
     <Icon name={icon} size={23} color={color} />
   </Touchable>
 );

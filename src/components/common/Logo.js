@@ -9,7 +9,14 @@ const Logo = ({ size = 34 }) => (
   <Row>
     <Svg aria-hidden width={size} height={size} viewBox={mark.viewBox}>
       <Path d={mark.house} fill={colors.white} />
-      <Path d={mark.tick} fill="none" stroke={colors.action} strokeWidth={mark.tickWidth} strokeLinecap="round" strokeLinejoin="round" />
+      <Path
+        d={mark.tick}
+        fill="none"
+        stroke={colors.action}
+        strokeWidth={mark.tickWidth}
+        strokeLinecap="round"
+        strokeLinejoin="round"
+      />
     </Svg>
     <Text variant="hero" role="heading" color={colors.white}>
       Pakka

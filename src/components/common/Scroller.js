@@ -13,7 +13,10 @@ const Scroller = ({ flush = false, style, children }) => {
   const content = useRef(null);
 
   const reveal = useCallback(
-    (view) => view.measureLayout(content.current, (x, y) => scroller.current.scrollTo({ y: y - space.gutter })),
+    (view) =>
+      view.measureLayout(content.current, (x, y) =>
+        scroller.current.scrollTo({ y: y - space.gutter }),
+      ),
     [],
   );
 

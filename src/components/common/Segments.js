@@ -15,7 +15,11 @@ const Segments = ({ options, value, onChange }) => (
         onPress={() => onChange(option)}
         style={[styles.segment, option === value && styles.selected]}
       >
-        <Text variant="label" align="center" color={option === value ? colors.white : colors.secondary}>
+        <Text
+          variant="label"
+          align="center"
+          color={option === value ? colors.white : colors.secondary}
+        >
           {label}
         </Text>
       </Touchable>
@@ -25,7 +29,12 @@ const Segments = ({ options, value, onChange }) => (
 
 const styles = StyleSheet.create({
   track: { backgroundColor: colors.chip, borderRadius: radius.field },
-  segment: { borderRadius: radius.field, flex: 1, justifyContent: 'center', minHeight: space.touch },
+  segment: {
+    borderRadius: radius.field,
+    flex: 1,
+    justifyContent: 'center',
+    minHeight: space.touch,
+  },
   selected: { backgroundColor: colors.action },
 });
 

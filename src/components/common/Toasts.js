@@ -9,24 +9,40 @@ import Text from './Text';
 // Clear of the tab bar and of a pinned button.
 const RAISED_BY = 88;
 
-const look = (icon, backgroundColor) => ({ text1, isVisible }) =>
-  isVisible && (
-    <Row role="status" style={[styles.toast, { backgroundColor }]}>
-      <Icon name={icon} color={colors.white} />
-      <Text variant="label" color={colors.white} style={styles.words}>
-        {text1}
-      </Text>
-    </Row>
-  );
+const look =
+  (icon, backgroundColor) =>
+  ({ text1, isVisible }) =>
+    isVisible && (
+      <Row role="status" style={[styles.toast, { backgroundColor }]}>
+        <Icon name={icon} color={colors.white} />
+        <Text variant="label" color={colors.white} style={styles.words}>
+          {text1}
+        </Text>
+      </Row>
+    );
 
-const LOOKS = { done: look('check-circle', colors.ink), failed: look('alert-circle', colors.danger) };
+const LOOKS = {
+  done: look('check-circle', colors.ink),
+  failed: look('alert-circle', colors.danger),
+};
 
 const Toasts = () => (
-  <Toast config={LOOKS} type="done" position="bottom" bottomOffset={useSafeAreaInsets().bottom + RAISED_BY} />
+  <Toast
+    config={LOOKS}
+    type="done"
+    position="bottom"
+    bottomOffset={useSafeAreaInsets().bottom + RAISED_BY}
+  />
 );
 
 const styles = StyleSheet.create({
-  toast: { ...shadow, borderRadius: radius.card, marginHorizontal: space.gutter, maxWidth: 480, padding: space.card },
+  toast: {
+    ...shadow,
+    borderRadius: radius.card,
+    marginHorizontal: space.gutter,
+    maxWidth: 480,
+    padding: space.card,
+  },
   words: { flexShrink: 1 },
 });
 

@@ -8,8 +8,17 @@ import Field from './Field';
 const CheckField = ({ label, ...field }) => (
   <Field {...field}>
     {({ value, onChange }) => (
-      <Touchable role="checkbox" aria-checked={value} onPress={() => onChange(!value)} style={styles.row}>
-        <Icon name={value ? 'checkbox-marked' : 'checkbox-blank-outline'} size={26} color={value ? colors.action : colors.muted} />
+      <Touchable
+        role="checkbox"
+        aria-checked={value}
+        onPress={() => onChange(!value)}
+        style={styles.row}
+      >
+        <Icon
+          name={value ? 'checkbox-marked' : 'checkbox-blank-outline'}
+          size={26}
+          color={value ? colors.action : colors.muted}
+        />
         <Text style={styles.label}>{label}</Text>
       </Touchable>
     )}

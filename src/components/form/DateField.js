@@ -12,9 +12,19 @@ const DateField = (field) => {
     <Field {...field}>
       {({ value, onChange, hasError }) => (
         <Row style={[boxStyles.box, hasError && boxStyles.wrong]}>
-          <DateInput label={field.label} value={value} onChange={onChange} style={boxStyles.input} />
+          <DateInput
+            label={field.label}
+            value={value}
+            onChange={onChange}
+            style={boxStyles.input}
+          />
           {field.optional && value ? (
-            <IconButton icon="close" label="Clear the date" color={colors.muted} onPress={() => onChange('')} />
+            <IconButton
+              icon="close"
+              label="Clear the date"
+              color={colors.muted}
+              onPress={() => onChange('')}
+            />
           ) : null}
         </Row>
       )}

@@ -16,7 +16,9 @@ const ManyChoicesField = ({ options, icons = {}, ...field }) => (
               label={option}
               icon={selected ? 'check' : icons[option]}
               selected={selected}
-              onPress={() => onChange(selected ? value.filter((other) => other !== option) : [...value, option])}
+              onPress={() =>
+                onChange(selected ? value.filter((other) => other !== option) : [...value, option])
+              }
             />
           );
         })}

@@ -22,7 +22,12 @@ const PhotoField = ({ purpose = 'photo', max, noun = 'photo', isSelfie = false, 
   const sources = useSheet();
   const { photos, failure, add } = usePhotoList({ form, name, purpose, isSingle: !max });
   const room = (max ?? 1) - photos.length;
-  const { pick, denied } = usePhotoPicker({ id: `${purpose}/${name}`, limit: room, isSelfie, onPicked: add });
+  const { pick, denied } = usePhotoPicker({
+    id: `${purpose}/${name}`,
+    limit: room,
+    isSelfie,
+    onPicked: add,
+  });
 
   return (
     <Field {...field}>
@@ -33,8 +38,15 @@ const PhotoField = ({ purpose = 'photo', max, noun = 'photo', isSelfie = false, 
               <PhotoTile key={key} label={max ? `${noun} ${index + 1}` : noun} {...photo} />
             ))}
             {room > 0 && (
-              <Touchable onPress={sources.open} style={[tileStyles.tile, styles.add, hasError && styles.wrong]}>
-                <Icon name={isSelfie ? 'camera-account' : 'camera-plus-outline'} size={26} color={colors.action} />
+              <Touchable
+                onPress={sources.open}
+                style={[tileStyles.tile, styles.add, hasError && styles.wrong]}
+              >
+                <Icon
+                  name={isSelfie ? 'camera-account' : 'camera-plus-outline'}
+                  size={26}
+                  color={colors.action}
+                />
                 <Text variant="tag" color={colors.action} align="center">
                   Add {noun}
                 </Text>

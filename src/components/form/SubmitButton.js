@@ -16,7 +16,11 @@ const SubmitButton = ({ form, title, ...props }) => {
   return (
     <Stack>
       {!isOnline && (
-        <Notice tone="caution" icon="wifi-off" message="You can send this once you are back online. What you typed is kept." />
+        <Notice
+          tone="caution"
+          icon="wifi-off"
+          message="You can send this once you are back online. What you typed is kept."
+        />
       )}
       {isOnline && reason && <Notice tone="danger" message={reason} />}
       <Button

@@ -4,7 +4,13 @@ import Field from './Field';
 const TextField = ({ form, name, label, hint, optional, grow, ...input }) => (
   <Field {...{ form, name, label, hint, optional, grow }}>
     {({ value, onChange, ...state }) => (
-      <TextBox label={label} value={String(value ?? '')} onChangeText={onChange} {...state} {...input} />
+      <TextBox
+        label={label}
+        value={String(value ?? '')}
+        onChangeText={onChange}
+        {...state}
+        {...input}
+      />
     )}
   </Field>
 );

@@ -13,7 +13,9 @@ const AccessDeniedNotice = ({ source }) => {
       title={`Pakka can't use your ${SOURCES[source]}`}
       message="We use only the pictures that you choose to add. Allow access in Settings, then try again."
     >
-      {openSettings && <Button title="Open Settings" variant="secondary" size="sm" onPress={openSettings} />}
+      {openSettings && (
+        <Button title="Open Settings" variant="secondary" size="sm" onPress={openSettings} />
+      )}
     </Notice>
   );
 };

@@ -15,7 +15,10 @@ const PhotoGallery = ({ urls, isPrivate }) => {
   const [opened, setOpened] = useState(null);
 
   return (
-    <View style={styles.gallery} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || width)}>
+    <View
+      style={styles.gallery}
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || width)}
+    >
       <ScrollView
         horizontal
         pagingEnabled
@@ -24,7 +27,12 @@ const PhotoGallery = ({ urls, isPrivate }) => {
         onScroll={({ nativeEvent }) => setPage(Math.round(nativeEvent.contentOffset.x / width))}
       >
         {urls.map((url, index) => (
-          <Touchable key={url} aria-label={`Open photo ${index + 1}`} onPress={() => setOpened(index)} style={{ height: HEIGHT, width }}>
+          <Touchable
+            key={url}
+            aria-label={`Open photo ${index + 1}`}
+            onPress={() => setOpened(index)}
+            style={{ height: HEIGHT, width }}
+          >
             {/* The list has already loaded a thumbnail, which shows until the large size arrives. */}
             <Photo url={url} isPrivate={isPrivate} style={StyleSheet.absoluteFill} />
             {Math.abs(index - page) <= 1 && (
@@ -38,7 +46,14 @@ const PhotoGallery = ({ urls, isPrivate }) => {
           {page + 1} / {urls.length}
         </Text>
       )}
-      {opened !== null && <FullScreenPhotos urls={urls} isPrivate={isPrivate} index={opened} onClose={() => setOpened(null)} />}
+      {opened !== null && (
+        <FullScreenPhotos
+          urls={urls}
+          isPrivate={isPrivate}
+          index={opened}
+          onClose={() => setOpened(null)}
+        />
+      )}
     </View>
   );
 };

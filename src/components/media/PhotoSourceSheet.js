@@ -5,7 +5,11 @@ const PhotoSourceSheet = ({ onPick, ...sheet }) => (
     title="Add a photo"
     choices={[
       { icon: 'camera-outline', title: 'Take a photo', onPress: () => onPick('camera') },
-      { icon: 'image-multiple-outline', title: 'Choose from your photos', onPress: () => onPick('library') },
+      {
+        icon: 'image-multiple-outline',
+        title: 'Choose from your photos',
+        onPress: () => onPick('library'),
+      },
     ]}
     {...sheet}
   />

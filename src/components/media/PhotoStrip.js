@@ -13,11 +13,26 @@ const PhotoStrip = ({ urls, isPrivate, side = 96 }) => {
   return (
     <Row wrap>
       {urls.map((url, index) => (
-        <Touchable key={url} aria-label={`Open photo ${index + 1}`} onPress={() => setOpened(index)}>
-          <Photo url={url} isPrivate={isPrivate} style={{ borderRadius: radius.field, height: side, width: side }} />
+        <Touchable
+          key={url}
+          aria-label={`Open photo ${index + 1}`}
+          onPress={() => setOpened(index)}
+        >
+          <Photo
+            url={url}
+            isPrivate={isPrivate}
+            style={{ borderRadius: radius.field, height: side, width: side }}
+          />
         </Touchable>
       ))}
-      {opened !== null && <FullScreenPhotos urls={urls} isPrivate={isPrivate} index={opened} onClose={() => setOpened(null)} />}
+      {opened !== null && (
+        <FullScreenPhotos
+          urls={urls}
+          isPrivate={isPrivate}
+          index={opened}
+          onClose={() => setOpened(null)}
+        />
+      )}
     </Row>
   );
 };

@@ -52,9 +52,21 @@ export const tileStyles = StyleSheet.create({
     justifyContent: 'center',
   },
   sealed: { backgroundColor: tones.verified.border },
-  track: { backgroundColor: colors.muted, borderRadius: radius.pill, overflow: 'hidden', width: 72 },
+  track: {
+    backgroundColor: colors.muted,
+    borderRadius: radius.pill,
+    overflow: 'hidden',
+    width: 72,
+  },
   done: { backgroundColor: colors.white, height: 4 },
-  remove: { alignItems: 'flex-end', height: space.touch, padding: 5, position: 'absolute', right: 0, width: space.touch },
+  remove: {
+    alignItems: 'flex-end',
+    height: space.touch,
+    padding: 5,
+    position: 'absolute',
+    right: 0,
+    width: space.touch,
+  },
   cross: { backgroundColor: colors.white, borderRadius: 12, overflow: 'hidden', padding: 4 },
 });
 

@@ -12,15 +12,36 @@ const PhotoViewer = ({ uris, index: firstIndex, onClose }) => {
   return (
     <Modal aria-label="Photos" onRequestClose={onClose}>
       <View style={styles.viewer}>
-        <IconButton icon="close" label="Close" variant="raised" onPress={onClose} style={styles.close} />
-        <Image source={uris[index]} accessibilityLabel={`Photo ${index + 1}`} contentFit="contain" style={styles.photo} />
+        <IconButton
+          icon="close"
+          label="Close"
+          variant="raised"
+          onPress={onClose}
+          style={styles.close}
+        />
+        <Image
+          source={uris[index]}
+          accessibilityLabel={`Photo ${index + 1}`}
+          contentFit="contain"
+          style={styles.photo}
+        />
         {uris.length > 1 && (
           <View style={styles.steps}>
-            <IconButton icon="chevron-left" label="Previous photo" variant="raised" onPress={() => step(-1)} />
+            <IconButton
+              icon="chevron-left"
+              label="Previous photo"
+              variant="raised"
+              onPress={() => step(-1)}
+            />
             <Text variant="label" color={colors.white}>
               {index + 1} of {uris.length}
             </Text>
-            <IconButton icon="chevron-right" label="Next photo" variant="raised" onPress={() => step(1)} />
+            <IconButton
+              icon="chevron-right"
+              label="Next photo"
+              variant="raised"
+              onPress={() => step(1)}
+            />
           </View>
         )}
       </View>

@@ -1,6 +1,7 @@
 import './withoutEval';
 import { Fragment } from 'react';
 import { KeyboardAvoidingView, ScrollView, TextInput } from 'react-native';
+import { deskScreens } from '../../screens/desk';
 import { toast } from '../../utils/toast';
 import DateInput from './DateInput';
 import PhotoViewer from './PhotoViewer';
@@ -18,7 +19,7 @@ export const browserParts = {
   DateInput,
   PhotoViewer,
   tokenVault,
-  staffScreens: [],
+  staffScreens: deskScreens,
   fileForUpload: async (uri) => (await fetch(uri)).blob(),
   // A page cannot open the browser's settings.
   openSettings: null,

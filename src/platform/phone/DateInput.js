@@ -20,7 +20,11 @@ const DateInput = ({ label, value, onChange, style }) => {
   const open = () => {
     const date = value ? parseISO(value) : new Date();
     if (Platform.OS === 'ios') return setShownDate(date);
-    return DateTimePickerAndroid.open({ mode: 'date', value: date, onValueChange: (event, picked) => choose(picked) });
+    return DateTimePickerAndroid.open({
+      mode: 'date',
+      value: date,
+      onValueChange: (event, picked) => choose(picked),
+    });
   };
 
   return (

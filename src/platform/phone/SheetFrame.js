@@ -6,7 +6,9 @@ import { radius, space } from '../../theme';
 
 const TALL = ['92%'];
 
-const Backdrop = (props) => <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} />;
+const Backdrop = (props) => (
+  <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} />
+);
 
 const SheetFrame = ({ isOpen, onClose, isTall = false, children }) => {
   const sheet = useRef(null);

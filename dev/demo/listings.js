@@ -1,0 +1,45 @@
+import { areaLabel } from '../../rules/areas.js';
+import { listingInput } from '../../rules/listings.js';
+import { HOUR } from '../../rules/time.js';
+import { createRandom } from '../random.js';
+import { inventHome } from './homes.js';
+import { LOCALITIES } from './places.js';
+
+// Each locality has enough 2 BHKs for an estimate from real comparables.
+const TYPES = '2BHK 1BHK 3BHK+ 2BHK 2BHK 2BHK 2BHK 1BHK 1BHK 1RK house PG room room room'.split(
+  ' ',
+);
+const TEST_LANDLORDS_HOMES = 3;
+
+export const loadListings = async ({ parts, people, area, draw, upload, ago }) => {
+  const random = createRandom('listings');
+  const nearby = (degrees) => degrees + (random.next() - 0.5) * 0.012;
+
+  const plans = Object.entries(LOCALITIES)
+    .flatMap(([city, rents]) =>
+      Object.entries(rents).flatMap(([name, usualRent]) =>
+        TYPES.map((type) => ({ type, usualRent, place: area(name, city), city })),
+      ),
+    )
+    .map(({ place, city, ...home }, index) => {
+      const locals = people[home.type === 'room' ? 'members' : 'landlords'].filter(
+        (person) => person.city === city,
+      );
+      const owner = index < TEST_LANDLORDS_HOMES ? people.landlord : locals[index % locals.length];
+      const position = {
+        areaName: areaLabel(place),
+        lat: nearby(place.lat),
+        lon: nearby(place.lon),
+      };
+      return { owner, ...position, ...inventHome({ ...home, gender: owner.gender }, random) };
+    });
+
+  await Promise.all(plans.flatMap(({ pictures }) => pictures).map(draw));
+  for (const { owner, pictures, ...home } of plans) {
+    await ago(random.int(1, 500) * HOUR, async () => {
+      const photos = await Promise.all(pictures.map((svg) => upload(owner, svg)));
+      const listing = listingInput.parse({ ...home, photos });
+      await parts.db.transaction((tx) => parts.listings.create(tx, owner, listing));
+    });
+  }
+};

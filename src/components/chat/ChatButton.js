@@ -1,0 +1,3 @@
+const ChatButton = () => null;
+
+export default ChatButton;

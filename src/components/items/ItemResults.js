@@ -1,0 +1,3 @@
+const ItemResults = () => null;
+
+export default ItemResults;

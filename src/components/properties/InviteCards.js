@@ -1,0 +1,3 @@
+const InviteCards = () => null;
+
+export default InviteCards;

@@ -1,0 +1,3 @@
+const AreaSafetyCard = () => null;
+
+export default AreaSafetyCard;
