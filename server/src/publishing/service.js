@@ -20,7 +20,7 @@ const placed = (content) => {
 /**
  * The life of a listing or an item: the gate, the limit, the review and the owner's actions.
  * `kind` gives its `table`, `lifecycle`, `priceField`, `input` schema, `publicReply` and `ownReply`
- * schemas, and `titleOf` and `textOf` a record.
+ * schemas, and `titleOf` and `textOf` a record. It may `derive` more columns from the content.
  */
 export const createPublishing = (parts, kind) => {
   const { db, clock, accounts, media } = parts;
@@ -77,7 +77,8 @@ export const createPublishing = (parts, kind) => {
     const isUnchanged = isDeepStrictEqual({ ...record, ...content }, record);
     // What a moderator refused, sent back as it was, is the same version and returns to them.
     const version = record.version + (record.rejectReason && isUnchanged ? 0 : 1);
-    const edited = await move(tx, owner, record, 'edit', { ...content, version });
+    const columns = { ...content, ...kind.derive?.(content), version };
+    const edited = await move(tx, owner, record, 'edit', columns);
     await attachPhotos(tx, edited);
     if (edited[priceField] !== record[priceField]) {
       const changedAt = clock.now();
@@ -115,6 +116,7 @@ export const createPublishing = (parts, kind) => {
       const now = clock.now();
       const record = await queries.insert(tx, {
         ...placed(content),
+        ...kind.derive?.(content),
         ownerId: user.id,
         status: draft ? 'draft' : IN_REVIEW,
         createdAt: now,

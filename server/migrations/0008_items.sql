@@ -1,0 +1,44 @@
+create extension if not exists btree_gin;
+
+create table items (
+  id uuid primary key default gen_random_uuid(),
+  owner_id uuid not null references users on delete cascade,
+  seller_id uuid generated always as (owner_id) stored,
+  created_at timestamptz not null,
+  updated_at timestamptz not null,
+  lat double precision not null,
+  lon double precision not null,
+  price integer not null check (price between 0 and 1000000),
+  version integer not null default 1,
+  approved_version integer,
+  referred_version integer,
+  category text not null check (category in ('furniture', 'appliance', 'electronics', 'household')),
+  condition text not null check (condition in ('like_new', 'good', 'fair')),
+  status text not null
+    check (status in ('draft', 'pending_moderation', 'active', 'sold', 'removed')),
+  area_name text not null,
+  geohash text not null,
+  cell text collate "C" generated always as (left(geohash, 5)) stored,
+  title text not null,
+  -- What a search by words may match: see server/src/items/words.js.
+  words text[] collate "C" not null,
+  photos text[] not null check (cardinality(photos) between 1 and 10),
+  description text not null,
+  reject_reason text,
+  hold_reason text,
+  deleted_at timestamptz,
+  owner_suspended boolean not null default false,
+  is_shown boolean generated always as (status = 'active' and not owner_suspended) stored,
+  check (status <> 'active' or approved_version is not distinct from version)
+);
+create index on items (owner_id, created_at, id);
+
+create index items_newest on items (cell, created_at, id)
+  include (category, condition, price, lat, lon, owner_id)
+  where is_shown;
+create index items_by_price on items (cell, price, id)
+  include (category, condition, lat, lon, owner_id)
+  where is_shown;
+create index items_by_word on items using gin (cell, words) with (fastupdate = off) where is_shown;
+create index items_newest_anywhere on items (created_at, id) where is_shown;
+create index items_by_price_anywhere on items (price, id) where is_shown;
