@@ -1,6 +1,9 @@
 import * as z from 'zod';
-import { choice, oneOf, optional, paragraph, timestamp, uuid } from './fields.js';
+import { choice, id, oneOf, optional, paragraph, timestamp, uuid } from './fields.js';
+import { listingTitle } from './listings.js';
 import { pageQuery } from './paging.js';
+import { formatPhone } from './phone.js';
+import { SECOND } from './time.js';
 
 export const CASE_KINDS = {
   kyc: 'Verification',
@@ -11,9 +14,26 @@ export const CASE_KINDS = {
 };
 export const DECISIONS = { approve: 'Approve', reject: 'Reject' };
 
-export const caseQuery = pageQuery.extend({
-  kind: optional(choice(CASE_KINDS, 'This is not a kind of case.')),
-});
+/** Waiting cases are counted this far, so that counting costs the same however many there are. */
+export const MAX_COUNTED_CASES = 1000;
+
+/** A claim on a case lapses unless the moderator's open desk renews it within this time. */
+export const CLAIM_LIFETIME = 90 * SECOND;
+
+const TITLES = {
+  kyc: ({ propertyDocCount }) =>
+    propertyDocCount > 0 ? 'ID and property papers' : 'ID and selfie',
+  listing: listingTitle,
+  fraud: ({ name, phone, upiId }) => name ?? (phone ? formatPhone(phone) : upiId),
+};
+
+/** A few words to know a case by, from what its topic shows of it. */
+export const caseTitle = (kind, details) => TITLES[kind]?.(details) ?? details.title ?? null;
+
+const kind = optional(choice(CASE_KINDS, 'This is not a kind of case.'));
+
+export const caseQuery = pageQuery.extend({ kind });
+export const nextCaseInput = z.object({ kind, afterId: optional(id) });
 
 export const decisionInput = z
   .object({
@@ -44,3 +64,30 @@ export const caseReply = z.object({
   openedAt: timestamp,
   decidedAt: timestamp.nullable(),
 });
+
+export const queuedCaseReply = caseReply.extend({
+  title: z.string().nullable(),
+  subjectName: z.string().nullable(),
+  flagCount: z.number(),
+  isOwn: z.boolean(),
+  heldBy: z.string().nullable().meta({ description: 'Another moderator who has it open' }),
+});
+
+export const fullCaseReply = queuedCaseReply.extend({
+  decidedByName: z.string().nullable(),
+  details: z.looseObject({}).nullable().meta({ description: 'What is judged, by target type' }),
+  flags: z.array(
+    z.object({
+      reason: z.string(),
+      count: z.number(),
+      latest: z.array(z.object({ id: uuid, reporterName: z.string(), words: z.string() })),
+    }),
+  ),
+});
+
+export const caseCountsReply = z.record(
+  oneOf(CASE_KINDS),
+  z.object({ count: z.number(), oldestAt: timestamp.nullable() }),
+);
+
+export const nextCaseReply = z.object({ caseId: uuid.nullable() });

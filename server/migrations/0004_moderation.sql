@@ -15,7 +15,15 @@ create table moderation_cases (
 create unique index one_open_case on moderation_cases (target_id, kind) where status = 'open';
 create index on moderation_cases (opened_at, id) where status = 'open';
 create index on moderation_cases (kind, opened_at, id) where status = 'open';
-create index on moderation_cases (subject_id);
+create index on moderation_cases (subject_id, decided_at);
+create index on moderation_cases (decided_by);
+
+-- The case that each moderator has open, so that the others are steered past it.
+create table case_claims (
+  moderator_id uuid primary key references users on delete cascade,
+  case_id uuid not null references moderation_cases on delete cascade,
+  expires_at timestamptz not null
+);
 
 -- A flag belongs to one case, and is spent when that case closes.
 create table flags (
@@ -41,4 +49,8 @@ create table audit_log (
   created_at timestamptz not null
 );
 create index on audit_log (created_at, id);
-create index on audit_log (subject_id);
+create index on audit_log (action, created_at, id);
+create index on audit_log (subject_id, created_at, id);
+create index on audit_log (actor_id);
+
+alter table users add column suspension_reason text;

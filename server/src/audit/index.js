@@ -1,3 +1,4 @@
+import { auditRoutes } from './routes.js';
 import { createAudit } from './service.js';
 
-export const auditTopic = (parts) => ({ service: createAudit(parts) });
+export const auditTopic = (parts) => ({ service: createAudit(parts), routes: auditRoutes });

@@ -1,3 +1,20 @@
-import { sql, values } from '../core/sql.js';
+import { pageByTime } from '../core/paging.js';
+import { allOf, sql, values } from '../core/sql.js';
 
 export const insertEntry = (db, entry) => db.rows(sql`insert into audit_log ${values(entry)}`);
+
+export const pageOfEntries = (db, { action, exceptAction, subjectId, ...paging }) =>
+  pageByTime(
+    db,
+    sql`
+      select entry.*,
+        (select name from users where id = entry.actor_id) as actor_name,
+        (select name from users where id = entry.subject_id) as subject_name
+      from audit_log entry
+      where ${allOf(
+        action && sql`action = ${action}`,
+        exceptAction && sql`action <> ${exceptAction}`,
+        subjectId && sql`subject_id = ${subjectId}`,
+      )}`,
+    paging,
+  );

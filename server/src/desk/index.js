@@ -1,1 +1,4 @@
-export const deskTopic = () => ({});
+import { deskRoutes } from './routes.js';
+import { createDesk } from './service.js';
+
+export const deskTopic = (parts) => ({ service: createDesk(parts), routes: deskRoutes });

@@ -1,8 +1,13 @@
 import { idParams } from '../../../rules/fields.js';
 import {
+  caseCountsReply,
   caseQuery,
   caseReply,
   decisionInput,
+  fullCaseReply,
+  nextCaseInput,
+  nextCaseReply,
+  queuedCaseReply,
   screeningInput,
   screeningReply,
 } from '../../../rules/moderation.js';
@@ -18,10 +23,50 @@ export const moderationRoutes = async (api, { moderation }) => {
       schema: {
         summary: 'Open cases, oldest first',
         querystring: caseQuery,
-        response: { 200: pageOf(caseReply) },
+        response: { 200: pageOf(queuedCaseReply) },
       },
     },
-    ({ query }) => moderation.queue(query),
+    ({ user, query }) => moderation.queue(user, query),
+  );
+
+  api.get(
+    '/moderation/counts',
+    {
+      config,
+      schema: { summary: 'How many cases wait, by kind', response: { 200: caseCountsReply } },
+    },
+    () => moderation.counts(),
+  );
+
+  api.get(
+    '/moderation/cases/:id',
+    {
+      config,
+      schema: { summary: 'A case in full', params: idParams, response: { 200: fullCaseReply } },
+    },
+    ({ user, params }) => moderation.read(user, params.id),
+  );
+
+  api.post(
+    '/moderation/cases/next',
+    {
+      config,
+      schema: {
+        summary: 'Claim the next case that no other moderator has open',
+        body: nextCaseInput,
+        response: { 200: nextCaseReply },
+      },
+    },
+    ({ user, body }) => moderation.claimNext(user, body),
+  );
+
+  api.put(
+    '/moderation/cases/:id/claim',
+    {
+      config,
+      schema: { summary: 'Claim a case if it is free, or renew the claim', params: idParams },
+    },
+    ({ user, params }, reply) => reply.emptyAfter(moderation.claim(user, params.id)),
   );
 
   api.post(

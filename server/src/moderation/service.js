@@ -1,6 +1,13 @@
-import { conflict, forbidden, found } from '../core/errors.js';
+import { conflict, found } from '../core/errors.js';
+import { createClaims } from './claims.js';
 import * as queries from './queries.js';
+import { assertNotOwn, createReading } from './reading.js';
 import { createScreening } from './screening.js';
+
+const whyClosed = ({ status, decidedByName }) =>
+  status === 'withdrawn'
+    ? 'This case is closed: what it was about has been changed or removed.'
+    : `${decidedByName ?? 'Another moderator'} has already decided this case.`;
 
 /**
  * Cases for a person to decide. Each topic hands in, for its kind of case:
@@ -13,6 +20,8 @@ export const createModeration = (parts) => {
 
   return {
     ...createScreening(parts),
+    ...createReading(parts),
+    ...createClaims(parts),
 
     /** Opens a case, or adds the reasons to the one already open on that target. */
     open: (tx, { kind, targetType = kind, targetId, subjectId, reasons = [] }) =>
@@ -28,14 +37,10 @@ export const createModeration = (parts) => {
     /** Drops the open case on `{kind, targetId}`, whose target has changed or gone. */
     withdraw: (tx, target) => queries.withdrawCase(tx, target, clock.now()),
 
-    queue: (query) => queries.pageOfOpenCases(db, query),
-
     decide: (moderator, caseId, { decision, note = null, publicSummary }) =>
       db.transaction(async (tx) => {
         const pending = found(await queries.findCase(tx, caseId), 'case');
-        if (pending.subjectId === moderator.id) {
-          throw forbidden('own_case', 'Another moderator must decide your own case.');
-        }
+        assertNotOwn(moderator, pending);
         const topic = handedIn.cases[pending.kind];
         const approved = decision === 'approve';
         await topic.lock?.(tx, pending);
@@ -45,7 +50,8 @@ export const createModeration = (parts) => {
           decidedBy: moderator.id,
           decidedAt: clock.now(),
         });
-        if (!decided) throw conflict('already_decided', 'This case is already closed.');
+        if (!decided)
+          throw conflict('already_decided', whyClosed(await queries.findCase(tx, caseId)));
 
         await topic.decide(tx, decided, { approved, note, publicSummary });
         const { targetType, targetId, subjectId } = decided;
