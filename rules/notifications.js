@@ -10,3 +10,14 @@ export const notificationReply = z.object({
   readAt: timestamp.nullable(),
   createdAt: timestamp,
 });
+
+/** Counting stops here, and a badge shows "99+". */
+export const MAX_UNREAD_COUNT = 100;
+
+export const unreadReply = z.object({
+  count: z.number().meta({ description: `At most ${MAX_UNREAD_COUNT}` }),
+});
+
+export const markReadInput = z.object({
+  upTo: z.iso.datetime('Give a time in UTC.').startsWith('2', 'Check the year.').optional(),
+});

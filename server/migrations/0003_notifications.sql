@@ -11,6 +11,7 @@ create table notifications (
   created_at timestamptz not null
 );
 create index on notifications (user_id, created_at, id);
+create index notifications_unread on notifications (user_id) where read_at is null;
 create index on notifications (about_user_id) where about_user_id is not null;
 
 -- Where the Socket.IO adapter puts events too large for NOTIFY.

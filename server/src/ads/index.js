@@ -1,1 +1,4 @@
-export const adsTopic = () => ({});
+import { adRoutes } from './routes.js';
+import { createAds } from './service.js';
+
+export const adsTopic = (parts) => ({ service: createAds(parts), routes: adRoutes });

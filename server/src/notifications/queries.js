@@ -1,5 +1,6 @@
+import { MAX_UNREAD_COUNT } from '../../../rules/notifications.js';
 import { pageByTime } from '../core/paging.js';
-import { sql, values } from '../core/sql.js';
+import { allOf, sql, values } from '../core/sql.js';
 
 export const insertNotification = (db, notification) =>
   db.row(sql`insert into notifications ${values(notification)} returning *`);
@@ -9,3 +10,15 @@ export const findNotification = (db, id) =>
 
 export const pageOfInbox = (db, userId, paging) =>
   pageByTime(db, sql`select * from notifications where user_id = ${userId}`, paging);
+
+const unreadBy = (userId) => sql`user_id = ${userId} and read_at is null`;
+
+export const countUnread = (db, userId) =>
+  db.row(sql`
+    select count(*)
+    from (select from notifications where ${unreadBy(userId)} limit ${MAX_UNREAD_COUNT}) unread`);
+
+export const markRead = (db, userId, { id, upTo }, now) =>
+  db.rows(sql`
+    update notifications set read_at = ${now}
+    where ${allOf(unreadBy(userId), id && sql`id = ${id}`, upTo && sql`created_at <= ${upTo}`)}`);

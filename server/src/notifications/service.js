@@ -28,4 +28,12 @@ export const createNotifications = ({ db, clock, live, push }) => ({
   },
 
   inbox: (user, paging) => queries.pageOfInbox(db, user.id, paging),
+
+  countUnread: (user) => queries.countUnread(db, user.id),
+
+  /** Marks the one with `id`, or all that had come by the time `upTo`. Gives the count left. */
+  markRead: async (user, which) => {
+    await queries.markRead(db, user.id, which, clock.now());
+    return queries.countUnread(db, user.id);
+  },
 });
