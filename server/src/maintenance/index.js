@@ -1,1 +1,14 @@
-export const maintenanceTopic = () => ({});
+import { BATCH_MINUTES } from '../../../rules/maintenance.js';
+import { createAlerts } from './alerts.js';
+import { maintenanceRoutes } from './routes.js';
+import { createMaintenance } from './service.js';
+
+export const maintenanceTopic = (parts) => {
+  const alerts = createAlerts(parts);
+  return {
+    service: createMaintenance({ ...parts, alerts }),
+    routes: maintenanceRoutes,
+    tasks: { sendMaintenanceBatches: alerts.sendBatches },
+    schedule: { sendMaintenanceBatches: `*/${BATCH_MINUTES} * * * *` },
+  };
+};
