@@ -14,6 +14,8 @@ export const FLAG_TARGETS = {
 /** This many different people hide a post, comment or safety report until it is reviewed. */
 export const FLAGS_TO_HIDE = 3;
 
+export const VISIBILITIES = { visible: 'Visible', hidden: 'Hidden' };
+
 export const flagInput = z.object({
   targetType: choice(FLAG_TARGETS, 'This cannot be reported.'),
   targetId: id,

@@ -1,1 +1,14 @@
-export const communityTopic = () => ({});
+import { communityRoutes } from './routes.js';
+import { createCommunity } from './service.js';
+
+export const communityTopic = (parts) => {
+  const { screened, ...service } = createCommunity(parts);
+  const merged = (name) => Object.assign({}, ...screened.map(({ handedIn }) => handedIn[name]));
+  return {
+    service,
+    routes: communityRoutes,
+    tasks: merged('tasks'),
+    flaggable: merged('flaggable'),
+    onSuspend: merged('onSuspend'),
+  };
+};

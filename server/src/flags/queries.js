@@ -1,4 +1,4 @@
-import { sql, values } from '../core/sql.js';
+import { assignments, raw, sql, values } from '../core/sql.js';
 
 export const insertFlag = (db, flag) =>
   db.row(sql`
@@ -14,3 +14,24 @@ export const countFreshFlaggers = (db, caseId) =>
       select from flags earlier
       where (earlier.reporter_id, earlier.target_id) = (f.reporter_id, f.target_id)
         and earlier.case_id <> f.case_id)`);
+
+/** Queries for a table of screened content: `posts`, `comments` or `safety_reports`. */
+export const screenedQueries = (kind) => {
+  const table = raw(kind.table);
+  return {
+    insert: (db, record) => db.row(sql`insert into ${table} ${values(record)} returning *`),
+
+    find: (db, id) => db.row(sql`select * from ${table} where id = ${id}`),
+
+    lock: (db, id) => db.row(sql`select * from ${table} where id = ${id} for no key update`),
+
+    update: (db, id, changes) =>
+      db.row(sql`update ${table} set ${assignments(changes)} where id = ${id} returning *`),
+
+    remove: (db, id) => db.rows(sql`delete from ${table} where id = ${id}`),
+
+    listByAuthor: (db, authorId) =>
+      db.rows(sql`
+        select id from ${table} where author_id = ${authorId} order by ${raw(kind.lockOrder)}`),
+  };
+};

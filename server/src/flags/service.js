@@ -6,13 +6,15 @@ import * as queries from './queries.js';
  * Reports by users. Each topic hands in, for its target type:
  * - `find(db, id, reporter)`: `{authorId, title, text, photos, link}`, or nothing if the reporter
  *   cannot see it. Without a reporter it is for a moderator, so hidden content is found too.
- * - `hide(tx, id)`, if enough flags hide it; `restore(tx, id)` for when a moderator keeps it
+ * - `lock(tx, id)`, if its own code also changes these cases, so that all take locks in one order
+ * - `hide(tx, id)`, if enough flags hide it; `restore(tx, id, note)` for when a moderator keeps it
  * - `takeDown(tx, id, reason)` for when a moderator does not
  */
 export const createFlags = ({ clock, moderation, notifications, handedIn }) => ({
   raise: async (tx, reporter, { targetType, targetId, reason }) => {
     const noun = FLAG_TARGETS[targetType];
     const target = handedIn.flaggable[targetType];
+    await target?.lock?.(tx, targetId);
     const { authorId } = found(await target?.find(tx, targetId, reporter), noun);
     if (authorId === reporter.id) throw forbidden('own_content', 'You cannot report yourself.');
 
@@ -37,11 +39,13 @@ export const createFlags = ({ clock, moderation, notifications, handedIn }) => (
   },
 
   contentCase: {
+    lock: (tx, { targetType, targetId }) => handedIn.flaggable[targetType].lock?.(tx, targetId),
+
     describe: (db, { targetType, targetId }) => handedIn.flaggable[targetType].find(db, targetId),
 
     decide: async (tx, { targetType, targetId, subjectId }, { approved, note }) => {
       const target = handedIn.flaggable[targetType];
-      if (approved) return target.restore?.(tx, targetId);
+      if (approved) return target.restore?.(tx, targetId, note);
 
       await target.takeDown?.(tx, targetId, note);
       const title = target.takeDown

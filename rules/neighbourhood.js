@@ -1,0 +1,16 @@
+import ngeohash from 'ngeohash';
+
+/** Clockwise from north, the order in which ngeohash gives a cell's neighbours. */
+export const DIRECTIONS = {
+  n: 'North',
+  ne: 'North-east',
+  e: 'East',
+  se: 'South-east',
+  s: 'South',
+  sw: 'South-west',
+  w: 'West',
+  nw: 'North-west',
+};
+
+/** A cell, then the eight around it in the order of DIRECTIONS: about 3.5 × 1.8 km in all. */
+export const neighbourhoodOf = (areaKey) => [areaKey, ...ngeohash.neighbors(areaKey)];
