@@ -1,11 +1,11 @@
 // Finds the phone numbers and UPI IDs in free text, in time linear in its length.
 import { numberPartsOf } from './numberWords.js';
 import { parsePhone } from './phone.js';
-import { asciiDigits, cleanText } from './text.js';
+import { asciiDigits, cleanLine } from './text.js';
 
 const JOINERS_AND_KEYCAPS = /\u200c|\u200d|\ufe0f|\u20e3/g;
 const plain = (text) =>
-  asciiDigits(cleanText(text).normalize('NFKC')).replace(JOINERS_AND_KEYCAPS, '').toLowerCase();
+  asciiDigits(cleanLine(text).normalize('NFKC')).replace(JOINERS_AND_KEYCAPS, '').toLowerCase();
 
 const OTHER_NUMBERS = [
   /[0-3]?\d[-/.][01]?\d[-/.](?:20)?\d\d/, // a date
@@ -96,15 +96,16 @@ const RUN_ON_SENTENCE = new RegExp(`(@(?:${UPI_ONLY_HANDLE}))\\.(?!(?:com?|in|or
 // Takes in every word, with or without an @, so that no character is tried twice.
 const WORD_OR_ADDRESS = /[a-z\d][\w.-]*(?:@[a-z\d-]+(?:\.[a-z][a-z\d-]*)*)?/g;
 
+const STRAY_SPACE = /(?<=[@._-]) | (?=[@._-])|(?<=\d) (?=\d)/g;
+
 const asUpiId = (word) => (UPI_ID.test(word) && !NOT_A_HANDLE.test(word) ? word : null);
 
 /** One UPI ID, however it was typed, in lower case. Null if it is not one. */
-export const parseUpiId = (typed) => asUpiId(plain(typed).replace(/\s/g, ''));
+export const parseUpiId = (typed) => asUpiId(plain(typed).replace(STRAY_SPACE, ''));
 
 /** The different UPI IDs in `text`, in lower case. An email address is not one. */
 export const findUpiIds = (text) => {
   const undisguised = plain(text)
-    .replace(/\s+/g, ' ')
     .replaceAll('%40', '@')
     .replace(DISGUISED_AT, '@')
     .replace(RUN_ON_SENTENCE, '$1 ');

@@ -1,1 +1,7 @@
-export const fraudTopic = () => ({});
+import { fraudRoutes } from './routes.js';
+import { createFraud } from './service.js';
+
+export const fraudTopic = (parts) => {
+  const service = createFraud(parts);
+  return { service, routes: fraudRoutes, cases: { fraud: service.reviewCase } };
+};
