@@ -3,10 +3,12 @@ import { matchName, matchPin, matchTypo, matchUnfinishedTypo } from './matching.
 import { isNumber, keyOf, wordsOf } from './names.js';
 import { bestPlaces, closenessTo } from './ranking.js';
 
-const MAX_WORDS = 10;
+const MAX_WORDS = 24;
+const MAX_ADDRESS_PARTS = 8;
 const MAX_REGION_WORDS = 3;
 const PIN_SO_FAR = /^\d{3,6}$/;
 const WHOLE_PIN = /^\d{6}$/;
+const NEAR = /^\s*(near|around)\s+(?=\S)/i;
 const PART_OF_A_LOCALITY = /^(\d+|[a-z]|block|phase|stage|sector|extension|east|west|main|cross)$/;
 
 const isExact = ({ how }) => how === 'exact' || how === 'reordered';
@@ -85,19 +87,29 @@ const matchEnclosingLocality = (atlas, words) => {
   );
 };
 
-/** "Kharadi, Pune, Maharashtra, India": the first two parts say enough. */
+const isWholePin = (word) => WHOLE_PIN.test(word);
+
+/** "Flat 402, Sai Residency, Kharadi, Pune, India": two neighbouring parts say enough. */
 const matchAddress = (atlas, text) => {
-  const parts = text.split(',');
-  return parts.length > 2 ? matchPhrase(atlas, parts.slice(0, 2).join(',')) : [];
+  const parts = text.split(',', MAX_ADDRESS_PARTS);
+  if (parts.length < 3) return [];
+  const matchesOfPairs = parts.slice(1).map((part, at) => {
+    const words = wordsOf(`${parts[at]} ${part}`).filter((word) => !isWholePin(word));
+    return words.every(isNumber) ? [] : matchWords(atlas, words);
+  });
+  // Only the opening may be loose: further in, a building's name would pass for a village's.
+  const [opening, ...later] = matchesOfPairs;
+  const readings = [opening, ...later.map((matches) => matches.filter(isExact))];
+  return readings.find((matches) => matches.length > 0) ?? [];
 };
 
 /** Reads what was typed in ever looser ways, and stops at the first that finds something. */
 export const matchPhrase = (atlas, text) => {
-  const typed = wordsOf(text);
+  const typed = wordsOf(text.replace(NEAR, ''));
   if (PIN_SO_FAR.test(typed.join(''))) return matchPin(atlas, typed.join(''));
   if (typed.every(isNumber) || typed.length > MAX_WORDS) return [];
 
-  const pin = typed.find((word) => WHOLE_PIN.test(word));
+  const pin = typed.find(isWholePin);
   const words = typed.filter((word) => word !== pin);
   const readings = [
     () => matchWords(atlas, words),
