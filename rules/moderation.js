@@ -21,14 +21,18 @@ export const MAX_COUNTED_CASES = 1000;
 export const CLAIM_LIFETIME = 90 * SECOND;
 
 const TITLES = {
-  kyc: ({ propertyDocCount }) =>
-    propertyDocCount > 0 ? 'ID and property papers' : 'ID and selfie',
+  kyc: ({ name }) => name,
   listing: listingTitle,
-  fraud: ({ name, phone, upiId }) => name ?? (phone ? formatPhone(phone) : upiId),
+  fraud: ({ reports: [{ name, phone, upiId }] }) => name ?? (phone ? formatPhone(phone) : upiId),
 };
 
 /** A few words to know a case by, from what its topic shows of it. */
 export const caseTitle = (kind, details) => TITLES[kind]?.(details) ?? details.title ?? null;
+
+export const whyClosed = ({ status, decidedByName }) =>
+  status === 'withdrawn'
+    ? 'This case is closed: what it was about has been changed or removed.'
+    : `${decidedByName ?? 'Another moderator'} has already decided this case.`;
 
 const kind = optional(choice(CASE_KINDS, 'This is not a kind of case.'));
 

@@ -60,7 +60,7 @@ test('one queue, oldest first, says what each case is and counts each kind', asy
     [
       ['content', 'Bala Menon', 'Bala Menon', 2],
       ['listing', '2 BHK in Kharadi', 'Lata Desai', 0],
-      ['kyc', 'ID and selfie', 'Dev Patil', 0],
+      ['kyc', 'Dev Patil', 'Dev Patil', 0],
     ],
   );
   assert.deepEqual(await queueOf(meera, '?kind=kyc'), [queue[2]]);

@@ -1,13 +1,9 @@
+import { whyClosed } from '../../../rules/moderation.js';
 import { conflict, found } from '../core/errors.js';
 import { createClaims } from './claims.js';
 import * as queries from './queries.js';
 import { assertNotOwn, createReading } from './reading.js';
 import { createScreening } from './screening.js';
-
-const whyClosed = ({ status, decidedByName }) =>
-  status === 'withdrawn'
-    ? 'This case is closed: what it was about has been changed or removed.'
-    : `${decidedByName ?? 'Another moderator'} has already decided this case.`;
 
 /**
  * Cases for a person to decide. Each topic hands in, for its kind of case:

@@ -1,1 +1,3 @@
-export const deskScreens = [];
+import LazyDeskScreen from './LazyDeskScreen';
+
+export const deskScreens = [{ name: 'Desk', component: LazyDeskScreen, path: 'desk' }];

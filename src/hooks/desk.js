@@ -1,0 +1,110 @@
+import { useIsFetching, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useState } from 'react';
+import { CLAIM_LIFETIME } from '../../rules/moderation';
+import { deskApi } from '../services/desk';
+import { mediaApi } from '../services/media';
+import { toast } from '../utils/toast';
+import { usePagedQuery } from './paging';
+
+const DESK = 'desk';
+// Apart from the desk's other keys, so that no refresh fetches a document, and logs a view, again.
+const DOCUMENT = 'deskDocument';
+
+// Colleagues change all of this, and it is private, so nothing outlives the view that shows it.
+const UNKEPT = { staleTime: 0, gcTime: 0 };
+const WATCHED = { ...UNKEPT, refetchInterval: CLAIM_LIFETIME / 6 };
+
+const useRefresh = () => {
+  const queryClient = useQueryClient();
+  return (...key) => queryClient.invalidateQueries({ queryKey: [DESK, ...key] });
+};
+
+export const useQueue = (kind) =>
+  usePagedQuery({
+    queryKey: [DESK, 'queue', 'rows', kind],
+    fetchPage: (page) => deskApi.queue({ kind, ...page }),
+    ...WATCHED,
+  });
+
+export const useCaseCounts = () =>
+  useQuery({ queryKey: [DESK, 'queue', 'counts'], queryFn: deskApi.counts, ...WATCHED });
+
+/** A case in full. Each refresh also renews the claim on it. */
+export const useCase = (id) =>
+  useQuery({
+    queryKey: [DESK, 'case', id],
+    queryFn: async () => (await Promise.all([deskApi.readCase(id), deskApi.claim(id)]))[0],
+    ...WATCHED,
+  });
+
+/** Which case is open, and the ways to leave it. `lastOutcome` words the latest decision. */
+export const useCaseWalk = (kind) => {
+  const refresh = useRefresh();
+  const [caseId, open] = useState(null);
+  const [lastOutcome, setLastOutcome] = useState(null);
+
+  const move = useMutation({
+    mutationFn: (afterId) => deskApi.claimNext({ kind, afterId }),
+    // A case picked by hand meanwhile stays open.
+    onSuccess: (next, afterId) => open((current) => (current === afterId ? next.caseId : current)),
+    onError: () => refresh('case'),
+  });
+
+  const next = async () => {
+    await move.mutateAsync(caseId).catch(toast.failed);
+    refresh('queue');
+  };
+
+  const decide = async (verdict, outcome) => {
+    try {
+      await deskApi.decide(caseId, verdict);
+      setLastOutcome(outcome);
+    } catch (failure) {
+      if (failure.code !== 'already_decided') throw failure;
+      toast.failed(failure);
+    }
+    await next();
+  };
+
+  return { caseId, open, next, decide, lastOutcome, isMoving: move.isPending };
+};
+
+/** A private picture, fetched when it is shown and at no other time. */
+export const useDocument = (url) =>
+  useQuery({
+    queryKey: [DOCUMENT, url],
+    queryFn: () => mediaApi.readPrivate(url),
+    staleTime: Infinity,
+    gcTime: 0,
+  });
+
+export const useAreDocumentsLoading = () => useIsFetching({ queryKey: [DOCUMENT] }) > 0;
+
+export const useDossier = (id) =>
+  useQuery({ queryKey: [DESK, 'person', id], queryFn: () => deskApi.dossier(id), ...UNKEPT });
+
+export const useAuditLog = (filters) =>
+  usePagedQuery({
+    queryKey: [DESK, 'audit', filters],
+    fetchPage: (page) => deskApi.audit({ ...filters, ...page }),
+    ...UNKEPT,
+  });
+
+export const useManagedAds = () =>
+  usePagedQuery({ queryKey: [DESK, 'ads'], fetchPage: deskApi.ads, ...UNKEPT });
+
+/** Calls that change people and ads. Even a refusal may mean news, so each refreshes the desk. */
+export const useDeskChanges = () => {
+  const refresh = useRefresh();
+  const refreshing =
+    (call) =>
+    (...args) =>
+      call(...args).finally(refresh);
+
+  return {
+    changeStanding: refreshing(deskApi.changeStanding),
+    createAd: refreshing(deskApi.createAd),
+    editAd: refreshing(deskApi.editAd),
+    removeAd: refreshing(deskApi.removeAd),
+  };
+};
