@@ -55,6 +55,8 @@ export const meReply = z.object({
   habits: habitsReply,
   acceptedTerms: z.boolean(),
   isModerator: z.boolean(),
+  isSuspended: z.boolean(),
+  suspensionReason: z.string().nullable(),
   kycStatus: oneOf(KYC_STATUSES),
   kycRejectReason: z.string().nullable(),
   badge: badgeReply.nullable(),

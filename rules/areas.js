@@ -25,5 +25,7 @@ export const areaReply = z.object({
   areaKey: z.string(),
 });
 
+export const isWholeCity = ({ name, city }) => name === city;
+
 /** "Kharadi, Pune", or just "Pune" for a city itself. */
-export const areaLabel = ({ name, city }) => (name === city ? name : `${name}, ${city}`);
+export const areaLabel = (area) => (isWholeCity(area) ? area.name : `${area.name}, ${area.city}`);

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { choice, id, oneOf, paragraph, timestamp, uuid } from './fields.js';
+import { choice, id, oneOf, optional, paragraph, timestamp, uuid } from './fields.js';
 
 export const FLAG_TARGETS = {
   post: 'post',
@@ -21,6 +21,11 @@ export const flagInput = z.object({
   targetId: id,
   reason: paragraph({ missing: 'Tell us what is wrong.', max: 1000 }),
 });
+
+/** The app's form, which joins a ready-made reason and any details into one `reason`. */
+export const reportFormInput = flagInput
+  .pick({ reason: true })
+  .extend({ details: optional(paragraph({ max: 900 })) });
 
 export const flagReply = z.object({
   id: uuid,

@@ -77,6 +77,9 @@ export const listingTitle = ({ kind, type, areaName }) => {
   return `Share a ${/^\d/.test(type) ? TYPES[type] : type} in ${place}`;
 };
 
+export const moveInTotal = ({ rent, deposit, maintenanceCharge }) =>
+  rent + deposit + (maintenanceCharge ?? 0);
+
 const fields = {
   ...publishedFields,
   kind: choice(KINDS, 'Choose rental or flatmate.'),

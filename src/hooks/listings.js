@@ -3,9 +3,4 @@ import { createPublishingHooks } from './publishing';
 
 export const listingHooks = createPublishingHooks('listings', listingLifecycle);
 
-export const {
-  useSearch: useListingSearch,
-  useMine: useMyListings,
-  useOne: useListing,
-  useSave: useSaveListing,
-} = listingHooks;
+export const useListing = listingHooks.useOne;

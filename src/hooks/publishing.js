@@ -62,12 +62,14 @@ export const createPublishingHooks = (collection, lifecycle) => {
       };
     },
 
-    useAction: (id) =>
-      useMutation({
-        mutationFn: (action) => api.act(id, action),
-        onSuccess: useRemember(),
+    useAction: (id, onSuccess) => {
+      const remember = useRemember();
+      return useMutation({
+        mutationFn: async (action) => remember(await api.act(id, action)),
+        onSuccess,
         onError: toast.failed,
-      }),
+      });
+    },
 
     useRemove: (id) => {
       const queryClient = useQueryClient();

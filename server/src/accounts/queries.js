@@ -36,6 +36,7 @@ export const updateUser = (db, id, changes) =>
 export const findProfile = (db, id) =>
   db.row(sql`
     select u.*, u.terms_accepted_at is not null as accepted_terms,
+      u.suspended_at is not null as is_suspended,
       array(
         select distinct push_token from sessions where user_id = u.id and push_token is not null
       ) as push_tokens,

@@ -1,0 +1,44 @@
+import { StyleSheet } from 'react-native';
+import { compareHabits } from '../../../rules/habits';
+import { useMe } from '../../hooks/accounts';
+import { tones } from '../../theme';
+import Fact from '../common/Fact';
+import Row from '../common/Row';
+import PublishedCard from '../publishing/PublishedCard';
+import SaveButton from '../saved/SaveButton';
+import { factsOf } from './facts';
+import { listingView } from './listingView';
+
+const ListingCard = ({ listing, area }) => {
+  const me = useMe();
+  const isMine = listing.ownerId === me.id;
+  const shared = compareHabits(listing.habits, me.habits).filter(({ matches }) => matches);
+
+  return (
+    <PublishedCard
+      view={listingView}
+      record={listing}
+      area={area}
+      corner={!isMine && <SaveButton id={listing.id} />}
+    >
+      <Row gap={4} wrap style={styles.facts}>
+        {factsOf(listing).map(({ icon, label }) => (
+          <Fact key={icon} icon={icon}>
+            {label}
+          </Fact>
+        ))}
+      </Row>
+      {!isMine && shared.length > 0 && (
+        <Fact icon="check-circle" iconColor={tones.verified.text}>
+          Like you: {shared.map(({ label }) => label.toLowerCase()).join(', ')}
+        </Fact>
+      )}
+    </PublishedCard>
+  );
+};
+
+const styles = StyleSheet.create({
+  facts: { columnGap: 14 },
+});
+
+export default ListingCard;

@@ -1,0 +1,34 @@
+import { StyleSheet, View } from 'react-native';
+import { colors, radius } from '../../theme';
+import Icon from '../common/Icon';
+import Text from '../common/Text';
+import Photo from '../media/Photo';
+
+/** A person's photo, or their initial. `person` is null for someone who has left. */
+const Avatar = ({ person, size = 44 }) => {
+  const disc = { borderRadius: radius.pill, height: size, width: size };
+  if (person?.avatarUrl) return <Photo url={person.avatarUrl} style={disc} />;
+
+  return (
+    <View aria-hidden style={[styles.disc, disc]}>
+      {person?.firstName ? (
+        <Text
+          variant="heading"
+          color={colors.action}
+          allowFontScaling={false}
+          style={{ fontSize: size * 0.42, lineHeight: size * 0.7 }}
+        >
+          {[...person.firstName][0].toUpperCase()}
+        </Text>
+      ) : (
+        <Icon name="account-outline" size={size * 0.55} color={colors.action} />
+      )}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  disc: { alignItems: 'center', backgroundColor: colors.brandSoft, justifyContent: 'center' },
+});
+
+export default Avatar;

@@ -1,0 +1,12 @@
+import { formatRupees } from '../../../rules/money';
+import Row from '../common/Row';
+import Text from '../common/Text';
+
+const Price = ({ view, record, variant = 'price' }) => (
+  <Row gap={4} align="baseline">
+    <Text variant={variant}>{formatRupees(record[view.priceField])}</Text>
+    {view.priceUnit && <Text variant="meta">{view.priceUnit}</Text>}
+  </Row>
+);
+
+export default Price;

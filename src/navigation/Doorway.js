@@ -1,0 +1,30 @@
+import Page from '../components/common/Page';
+import QueryView from '../components/common/QueryView';
+import Scroller from '../components/common/Scroller';
+import { useProfileQuery } from '../hooks/accounts';
+import NewProfileScreen from '../screens/accounts/NewProfileScreen';
+import SignInScreen from '../screens/accounts/SignInScreen';
+import SuspendedScreen from '../screens/accounts/SuspendedScreen';
+import { useSession } from '../stores/session';
+import RootNavigator from './RootNavigator';
+
+const SignedIn = () => {
+  const query = useProfileQuery();
+  const me = query.data;
+  if (!me) {
+    return (
+      <Page>
+        <Scroller>
+          <QueryView query={query} />
+        </Scroller>
+      </Page>
+    );
+  }
+  if (me.isSuspended) return <SuspendedScreen />;
+  return me.acceptedTerms ? <RootNavigator /> : <NewProfileScreen />;
+};
+
+/** The navigator mounts only once someone is in, so a link opened while signed out is kept. */
+const Doorway = () => (useSession(({ userId }) => userId) ? <SignedIn /> : <SignInScreen />);
+
+export default Doorway;

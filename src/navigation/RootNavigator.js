@@ -1,0 +1,47 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { createURL } from 'expo-linking';
+import { useParts } from '../context/parts';
+import { useChatSync } from '../hooks/chatSync';
+import { useLiveConnection } from '../hooks/live';
+import { colors } from '../theme';
+import { SCREENS } from './screens';
+import Tabs, { TABS } from './Tabs';
+
+const { Navigator, Screen } = createNativeStackNavigator();
+
+const THEME = {
+  ...DefaultTheme,
+  colors: { ...DefaultTheme.colors, background: colors.border, primary: colors.action },
+};
+const TITLE = { formatter: () => 'Pakka' };
+
+const pathsOf = (screens) => Object.fromEntries(screens.map(({ name, path }) => [name, path]));
+
+const RootNavigator = () => {
+  const { apiUrl, staffScreens } = useParts();
+  const screens = [...SCREENS, ...staffScreens];
+  useLiveConnection();
+  useChatSync();
+
+  const linking = {
+    prefixes: [createURL('/'), apiUrl],
+    config: {
+      initialRouteName: 'Tabs',
+      screens: { Tabs: { screens: pathsOf(TABS) }, ...pathsOf(screens) },
+    },
+  };
+
+  return (
+    <NavigationContainer linking={linking} theme={THEME} documentTitle={TITLE}>
+      <Navigator screenOptions={{ headerShown: false }}>
+        <Screen name="Tabs" component={Tabs} />
+        {screens.map(({ name, component }) => (
+          <Screen key={name} name={name} component={component} />
+        ))}
+      </Navigator>
+    </NavigationContainer>
+  );
+};
+
+export default RootNavigator;

@@ -1,0 +1,3 @@
+import SavedScreen from './SavedScreen';
+
+export const savedScreens = [{ name: 'Saved', component: SavedScreen, path: 'saved' }];

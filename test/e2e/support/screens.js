@@ -1,0 +1,24 @@
+import AxeBuilder from '@axe-core/playwright';
+import { expect } from '@playwright/test';
+
+/**
+ * Fails on anything serious that axe finds on the page. If SCREENSHOTS names a folder, a picture
+ * of the page is saved there under `name`.
+ */
+export const checkScreen = async (page, name) => {
+  if (process.env.SCREENSHOTS) {
+    // Photos and sheets take a moment to settle.
+    await page.waitForTimeout(700);
+    await page.screenshot({ path: `${process.env.SCREENSHOTS}/${name}.png` });
+  }
+  const { violations } = await new AxeBuilder({ page })
+    .setLegacyMode()
+    .options({ iframes: false, resultTypes: ['violations'] })
+    .analyze();
+  const serious = violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .flatMap(({ id, nodes }) =>
+      nodes.map(({ html, failureSummary }) => `${id}: ${html.slice(0, 300)}\n${failureSummary}`),
+    );
+  expect.soft(serious, `accessibility of ${name}`).toEqual([]);
+};
