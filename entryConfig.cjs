@@ -1,11 +1,12 @@
+const { join } = require('node:path');
 const { expo } = require('./app.json');
 
-/** The app's config for an entry point in another folder. `root` is the way back from there. */
-module.exports = (root) => ({
+/** The app's config for an entry point in another folder. */
+module.exports = {
   ...expo,
-  icon: `${root}/assets/icon.png`,
-  web: { ...expo.web, favicon: `${root}/assets/favicon.png` },
+  icon: join(__dirname, expo.icon),
+  web: { ...expo.web, favicon: join(__dirname, 'assets/favicon.png') },
   // Native projects are made from the root alone.
   android: { package: expo.android.package },
   plugins: [],
-});
+};

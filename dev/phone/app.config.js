@@ -1,3 +1,1 @@
-import entryConfig from '../../entryConfig.cjs';
-
-export default entryConfig('../..');
+export { default } from '../../entryConfig.cjs';

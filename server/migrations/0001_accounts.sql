@@ -15,7 +15,6 @@ create table users (
   kyc_reject_reason text,
   badge jsonb check (badge ->> 'level' in ('id', 'landlord')),
   suspended_at timestamptz,
-  suspension_reason text,
   created_at timestamptz not null,
   check ((badge is not null) = (kyc_status = 'approved')),
   check (terms_accepted_at is null or (name is not null and city is not null))

@@ -8,7 +8,7 @@ export const useReportForm = ({ targetType, targetId, onDone }) =>
     schema: reportFormInput,
     defaultValues: { reason: null, details: '' },
     send: ({ reason, details }) =>
-      flagsApi.raise({ targetType, targetId, reason: details ? `${reason}: ${details}` : reason }),
+      flagsApi.raise({ targetType, targetId, reason: details ? `${reason}\n${details}` : reason }),
     onDone: () => {
       toast.done('Thank you. A moderator will look into it.');
       onDone();

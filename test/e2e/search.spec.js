@@ -1,5 +1,4 @@
 import sharp from 'sharp';
-import { ok } from '../support/client.js';
 import { postListing } from '../support/listings.js';
 import { expect, test } from './support/fixtures.js';
 import { rooms } from './support/journeys.js';
