@@ -1,1 +1,7 @@
-export const estimatesTopic = () => ({});
+import { estimateRoutes } from './routes.js';
+import { createEstimates } from './service.js';
+
+export const estimatesTopic = (parts) => ({
+  service: createEstimates(parts),
+  routes: estimateRoutes,
+});
