@@ -1,7 +1,10 @@
 import { FlashList } from '@shopify/flash-list';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { withAdSlots } from '../../../rules/ads';
+import { useAds } from '../../hooks/ads';
 import { colors, space } from '../../theme';
+import AdBanner from '../ads/AdBanner';
 import Button from './Button';
 import Notice from './Notice';
 import QueryView from './QueryView';
@@ -10,7 +13,8 @@ import StateMessage from './StateMessage';
 
 const Gap = () => <View style={styles.gap} />;
 
-const idOf = ({ id }) => id;
+const keyOf = ({ item, index }) => item?.id ?? `ad after ${index}`;
+const typeOf = ({ ad }) => (ad ? 'ad' : 'item');
 
 // Left on, FlashList would hold the old first row in place and hide a new one above it.
 const SHOW_NEW_ROWS = { disabled: true };
@@ -24,10 +28,13 @@ const Failure = ({ title, error, onRetry }) => (
 /**
  * Every list in the app: skeleton, empty, error with Retry, offline, pull to refresh and paging.
  * `query` comes from usePagedQuery, `renderRow(item)` draws one, and `empty` is a StateMessage's props.
+ * `withAds` puts an ad after every eighth row.
  */
-const PagedList = ({ query, renderRow, empty, header, skeleton, ...props }) => {
+const PagedList = ({ query, renderRow, empty, header, skeleton, withAds = false, ...props }) => {
   const [isPulled, setIsPulled] = useState(false);
   const { data, error, hasNextPage, isFetching, isFetchNextPageError, isRefetchError } = query;
+  const ads = useAds(withAds);
+  const rows = useMemo(() => withAdSlots(data ?? [], ads), [data, ads]);
 
   const refresh = () => {
     setIsPulled(true);
@@ -59,9 +66,10 @@ const PagedList = ({ query, renderRow, empty, header, skeleton, ...props }) => {
 
   return (
     <FlashList
-      data={data}
-      keyExtractor={idOf}
-      renderItem={({ item }) => renderRow(item)}
+      data={rows}
+      keyExtractor={keyOf}
+      getItemType={typeOf}
+      renderItem={({ item: { item, ad } }) => (ad ? <AdBanner ad={ad} /> : renderRow(item))}
       ItemSeparatorComponent={Gap}
       ListHeaderComponent={top || null}
       ListFooterComponent={bottom || null}

@@ -1,0 +1,6 @@
+import { itemLifecycle } from '../../rules/items';
+import { createPublishingHooks } from './publishing';
+
+export const itemHooks = createPublishingHooks('items', itemLifecycle);
+
+export const useItem = itemHooks.useOne;

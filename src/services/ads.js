@@ -1,0 +1,5 @@
+import { http } from './http';
+
+export const adsApi = {
+  live: async () => (await http.get('/ads')).items,
+};
