@@ -177,3 +177,19 @@ test('searches are rate-limited', async () => {
   const searches = Array.from({ length: 2 * RATES.search + 1 }, () => searchFraud(farid, 'ab'));
   assert.equal((await statusesOf(searches)).at(-1), 429);
 });
+
+test('a message is checked against the register and the patterns, with the AI down', async () => {
+  await confirmFraud(server, { phone: '9800000055', upiId: 'gate.pass@ybl' });
+  await fileFraudReport(await server.signUp('Gita Nair'), { phone: '9800000056' });
+  await ok(server.nobody.post('/dev/ai', { mode: 'error' }));
+  for (const [text, ...expected] of [
+    ['Call me on 98000 00056', 'none'],
+    ['Pay 2000 for the gate pass', 'caution', 'visit_fee'],
+    ['Pay 2000 for the gate pass to Gate.Pass@ybl', 'danger', 'confirmed_upi', 'visit_fee'],
+    ['call nine eight triple zero triple zero double five', 'danger', 'confirmed_phone'],
+  ]) {
+    const { risk, signals } = await ok(seeker.post('/fraud/check', { text }));
+    assert.deepEqual([risk, ...signals.map(({ code }) => code)], expected);
+  }
+  await refused(seeker.post('/fraud/check', { text: ' ' }), 422);
+});

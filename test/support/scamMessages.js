@@ -4,16 +4,17 @@ import { createRandom } from '../../dev/random.js';
 // A message's own text decides its side, so adding messages moves none across.
 const isHeldOut = (text) => createRandom(`held out/${text}`).chance(1 / 3);
 
-const read = (label) => {
-  const file = new URL(`../fixtures/scams/${label}.txt`, import.meta.url);
+const read = (name) => {
+  const [label, batch = 'first'] = name.split('-');
+  const file = new URL(`../fixtures/scams/${name}.txt`, import.meta.url);
   const [, ...groups] = readFileSync(file, 'utf8').trim().split('\n\n# ');
   return groups.flatMap((group) => {
     const [heading, ...texts] = group.split('\n');
-    return texts.map((text) => ({ label, heading, text }));
+    return texts.map((text) => ({ label, batch, heading, text }));
   });
 };
 
-const messages = ['scam', 'honest'].flatMap(read);
+const messages = ['scam', 'honest', 'scam-later', 'honest-later'].flatMap(read);
 
 export const TUNING = messages.filter(({ text }) => !isHeldOut(text));
 

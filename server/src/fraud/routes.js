@@ -1,4 +1,6 @@
 import {
+  checkInput,
+  checkReply,
   disputeInput,
   disputeReply,
   reportInput,
@@ -22,6 +24,19 @@ export const fraudRoutes = async (api, { fraud }) => {
       },
     },
     ({ user, query }) => fraud.search(user, query),
+  );
+
+  api.post(
+    '/fraud/check',
+    {
+      config,
+      schema: {
+        summary: 'Check a message for scams',
+        body: checkInput,
+        response: { 200: checkReply },
+      },
+    },
+    ({ body }) => fraud.check(body.text),
   );
 
   api.post(

@@ -1,3 +1,4 @@
+import { checkText } from './check.js';
 import { createDisputes } from './disputes.js';
 import * as queries from './queries.js';
 import { createReports } from './reports.js';
@@ -11,6 +12,7 @@ export const createFraud = (parts) => {
 
   return {
     confirmedAmong,
+    check: (text) => checkText(db, text),
     search: createSearch(parts),
     report: reports.file,
     dispute: disputes.file,
