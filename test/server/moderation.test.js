@@ -3,6 +3,7 @@ import { after, beforeEach, test } from 'node:test';
 import { CLAIM_LIFETIME, MAX_COUNTED_CASES } from '../../rules/moderation.js';
 import { sql } from '../../server/src/core/sql.js';
 import { ok, refused } from '../support/client.js';
+import { fileFraudReport } from '../support/fraud.js';
 import { postListing } from '../support/listings.js';
 import { startTestServer } from '../support/testServer.js';
 
@@ -164,6 +165,16 @@ test('a moderator neither reads, is handed nor decides their own case', async ()
   await refused(kiran.get(`/moderation/cases/${id}`), 403, 'own_case');
   await refused(approve(kiran, id), 403, 'own_case');
   await ok(approve(meera, id));
+});
+
+test('a moderator whom a fraud report names does not see who sent it', async () => {
+  await fileFraudReport(asha, { phone: kiran.phone, name: 'Kiran R' });
+  const [{ id, title, subjectName }] = await queueOf(meera);
+  assert.deepEqual([title, subjectName], ['Kiran R', 'Asha Rao']);
+
+  const [own] = await queueOf(kiran);
+  assert.deepEqual([own.isOwn, own.subjectId, own.subjectName], [true, null, null]);
+  await refused(kiran.get(`/moderation/cases/${id}`), 403, 'own_case');
 });
 
 test('a rejection needs a reason', async () => {

@@ -2,18 +2,20 @@ import { CASE_KINDS, caseTitle, MAX_COUNTED_CASES } from '../../../rules/moderat
 import { forbidden, found } from '../core/errors.js';
 import * as queries from './queries.js';
 
-export const assertNotOwn = (moderator, { subjectId }) => {
-  if (subjectId === moderator.id) {
-    throw forbidden('own_case', 'Another moderator must decide your own case.');
-  }
-};
+export const ownCaseRefusal = () =>
+  forbidden('own_case', 'Another moderator must decide your own case.');
+
+// A moderator whom a report names must not learn who sent it.
+const AGAINST_VIEWER = { isOwn: true, subjectId: null, subjectName: null };
 
 export const createReading = ({ db, clock, handedIn }) => {
   const viewerFor = ({ id }) => ({ moderatorId: id, now: clock.now() });
 
-  const described = async (row) => {
+  const described = async (moderator, row) => {
     const details = (await handedIn.cases[row.kind].describe(db, row)) ?? null;
-    return { ...row, details, title: details && caseTitle(row.kind, details) };
+    const isNamed = details?.namedUserIds?.includes(moderator.id);
+    const title = details && caseTitle(row.kind, details);
+    return { ...row, details, title, ...(isNamed && AGAINST_VIEWER) };
   };
   const undescribed = (row) => ({ ...row, details: null, title: null });
 
@@ -21,7 +23,9 @@ export const createReading = ({ db, clock, handedIn }) => {
     queue: async (moderator, query) => {
       const page = await queries.pageOfOpenCases(db, viewerFor(moderator), query);
       // One case that cannot be described must not hide the rest. Opening it shows the fault.
-      const items = page.items.map((row) => described(row).catch(() => undescribed(row)));
+      const items = page.items.map((row) =>
+        described(moderator, row).catch(() => undescribed(row)),
+      );
       return { ...page, items: await Promise.all(items) };
     },
 
@@ -32,9 +36,9 @@ export const createReading = ({ db, clock, handedIn }) => {
 
     read: async (moderator, id) => {
       const row = found(await queries.findCaseFor(db, viewerFor(moderator), id), 'case');
-      assertNotOwn(moderator, row);
       // A closed case gives no further sight of its target, such as a chat that has gone on.
-      const shown = row.status === 'open' ? await described(row) : undescribed(row);
+      const shown = row.status === 'open' ? await described(moderator, row) : undescribed(row);
+      if (shown.isOwn) throw ownCaseRefusal();
       return { ...shown, flags: await queries.groupFlags(db, id) };
     },
   };

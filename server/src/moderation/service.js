@@ -2,13 +2,13 @@ import { whyClosed } from '../../../rules/moderation.js';
 import { conflict, found } from '../core/errors.js';
 import { createClaims } from './claims.js';
 import * as queries from './queries.js';
-import { assertNotOwn, createReading } from './reading.js';
+import { createReading, ownCaseRefusal } from './reading.js';
 import { createScreening } from './screening.js';
 
 /**
  * Cases for a person to decide. Each topic hands in, for its kind of case:
  * - `lock(tx, case)`, if its own code also changes cases, so that both take locks in one order
- * - `describe(db, case)`: what the moderator is shown
+ * - `describe(db, case)`: what the moderator is shown, unless they are among its `namedUserIds`
  * - `decide(tx, case, {approved, note, publicSummary})`: applies the decision and tells its subject
  */
 export const createModeration = (parts) => {
@@ -36,7 +36,7 @@ export const createModeration = (parts) => {
     decide: (moderator, caseId, { decision, note = null, publicSummary }) =>
       db.transaction(async (tx) => {
         const pending = found(await queries.findCase(tx, caseId), 'case');
-        assertNotOwn(moderator, pending);
+        if (pending.subjectId === moderator.id) throw ownCaseRefusal();
         const topic = handedIn.cases[pending.kind];
         const approved = decision === 'approve';
         await topic.lock?.(tx, pending);
