@@ -15,7 +15,7 @@ export const CASE_KINDS = {
 export const DECISIONS = { approve: 'Approve', reject: 'Reject' };
 
 /** Waiting cases are counted this far, so that counting costs the same however many there are. */
-export const MAX_COUNTED_CASES = 1000;
+export const MAX_COUNTED_CASES = 500;
 
 /** A claim on a case lapses unless the moderator's open desk renews it within this time. */
 export const CLAIM_LIFETIME = 90 * SECOND;

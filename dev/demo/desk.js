@@ -11,6 +11,8 @@ import { inventHome } from './homes.js';
 import { LOCALITIES } from './places.js';
 
 const CITY = 'Pune';
+// Nobody looks at the papers of a closed case.
+const SPECIMEN = { name: 'Specimen', address: CITY, seed: 1 };
 
 const createActs = ({ parts, standIns, people, area, upload, ago, runJobs }) => {
   const random = createRandom('desk');
@@ -23,15 +25,11 @@ const createActs = ({ parts, standIns, people, area, upload, ago, runJobs }) => 
     commit,
     lately,
 
-    apply: async ({ name, gender, address, idName = name, selfieOf = name }) => {
+    apply: async ({ name, gender, address, idName = name, selfieOf = name }, specimen) => {
       const phone = `+91900009${String(joined++).padStart(4, '0')}`;
       const user = await ensureAccount(parts, { name, phone, city: CITY });
-      const paper = (kind) =>
-        upload(
-          user,
-          drawDocument({ kind, name: idName, address: address ?? CITY, seed: name, gender }),
-          'kyc',
-        );
+      const holder = specimen ?? { name: idName, address: address ?? CITY, seed: name, gender };
+      const paper = (kind) => upload(user, drawDocument({ kind, ...holder }), 'kyc');
       const [idImagePath, selfiePath, ...propertyDocPaths] = await Promise.all([
         paper('id'),
         upload(user, drawPortrait({ seed: selfieOf, gender }), 'kyc'),
@@ -77,7 +75,7 @@ const loadRegulars = async (
   const cast = {};
   for (const [key, person] of Object.entries(stories.REGULARS)) {
     await ago(random.int(30, 80) * DAY + random.int(1, 600) * MINUTE, async () => {
-      cast[key] = await apply({ ...person, address: CITY });
+      cast[key] = await apply({ ...person, address: CITY }, SPECIMEN);
       await decide(moderator, cast[key].submission.id, { decision: 'approve' });
     });
   }
@@ -85,7 +83,7 @@ const loadRegulars = async (
   const { suspend, restore } = parts.desk;
   const { bunty, mohan } = cast;
   await ago(21 * DAY, async () => {
-    await flag('user', bunty, ['Posted by a broker']);
+    await flag('user', bunty, ['Broker']);
     await decide(moderator, bunty.id, { decision: 'reject', note: 'Do not offer brokerage.' });
   });
   await ago(340 * HOUR, () =>

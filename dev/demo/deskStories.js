@@ -65,8 +65,8 @@ export const HOMES = [
     by: 'yusuf',
     place: 'Kalyani Nagar',
     type: '2BHK',
-    ai: 'error',
-    description: 'Corner flat facing the river, painted last month. Covered parking for one car.',
+    description:
+      'Corner flat facing the river, painted last month. Rent is paid in advance, by the 5th.',
   },
   {
     by: 'bunty',
@@ -74,7 +74,7 @@ export const HOMES = [
     type: '1RK',
     ai: 'pass',
     description: 'Ready to move in, near Magarpatta. Message for details.',
-    flags: ['Posted by a broker\nHe asked for a month of rent as his fee.', 'Posted by a broker'],
+    flags: ['Broker\nHe asked for a month of rent as his fee.', 'Broker'],
   },
 ];
 
@@ -109,8 +109,7 @@ export const GOODS = [
     category: 'furniture',
     title: 'Sheesham bookshelf',
     price: 4200,
-    ai: 'error',
-    description: 'Five shelves, no marks.',
+    description: 'Five shelves, no marks. UPI is fine when you collect it.',
   },
   {
     by: 'vikram',
@@ -120,7 +119,7 @@ export const GOODS = [
     price: 19_000,
     ai: 'pass',
     description: 'Hardly used.',
-    flags: ['Wrong or misleading details\nThe same photo is on three other sites.'],
+    flags: ['Wrong details\nThe same photo is on three other sites.'],
   },
 ];
 
@@ -128,17 +127,17 @@ export const POSTS = [
   {
     by: 'bunty',
     text: 'Flats in all areas!! Lowest commission in Pune. Join my group for daily updates.',
-    flags: ['Spam', 'Spam\nHe posts this every day.', 'Spam', 'Posted by a broker'],
+    flags: ['Spam', 'Spam\nHe posts this every day.', 'Spam', 'False or misleading'],
   },
   {
     by: 'shalini',
     text: 'Whoever parks the white hatchback across our gate every night: the next time, I am calling the towing van.',
-    flags: ['Abusive or hateful'],
+    flags: ['Abusive'],
   },
   {
     by: 'vikram',
     text: 'घर बैठे रोज़ ₹5,000 कमाएँ। जुड़ने की फ़ीस सिर्फ़ ₹499।',
-    flags: ['Scam or fraud', 'Scam or fraud\nMy cousin paid and got nothing.', 'Spam'],
+    flags: ['False or misleading', 'False or misleading\nMy cousin paid and got nothing.', 'Spam'],
   },
 ];
 
@@ -146,13 +145,13 @@ export const POSTS = [
 export const COMMENT = {
   by: 'bunty',
   text: 'Try it and see what happens to your scooter. I know which flat is yours.',
-  flags: ['Abusive or hateful\nThis is a threat.', 'Abusive or hateful', 'Abusive or hateful'],
+  flags: ['Abusive\nThis is a threat.', 'Abusive', 'Abusive'],
 };
 
 export const SAFETY_REPORT = {
   by: 'bunty',
   text: 'Robberies here every single night. Do not rent here, contact me for better areas.',
-  flags: ['Spam', 'Wrong or misleading details\nI have lived here for six years.', 'Spam'],
+  flags: ['Spam', 'False or misleading\nI have lived here for six years.', 'Spam'],
 };
 
 /** About the last of the homes and the last of the goods. The one who asks speaks first. */
@@ -164,7 +163,7 @@ export const CHATS = {
       'The listing says that there is no broker.',
       'Then keep searching, you will end up on the footpath.',
     ],
-    flag: 'Abusive or hateful',
+    flag: 'Abusive',
   },
   item: {
     lines: [
@@ -173,11 +172,14 @@ export const CHATS = {
       'I would rather pay when I see it.',
       'Three others are waiting. Just tell me the code that comes on your phone.',
     ],
-    flag: 'Scam or fraud\nHe wanted my OTP.',
+    flag: 'Asks for money first\nHe wanted my OTP.',
   },
 };
 
 export const REPORTED_PEOPLE = {
-  vikram: ['Scam or fraud\nSays he is in the army and asks for money first.', 'Scam or fraud'],
+  vikram: [
+    'Asks for money first\nSays he is in the army and asks for money first.',
+    'Asks for money first',
+  ],
   yusuf: ['Something else\nHe did not turn up for the visit.'],
 };
