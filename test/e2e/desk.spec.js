@@ -170,7 +170,7 @@ test('on a phone, a moderator suspends, restores, runs an ad and reads the log',
 
   await tap(page, 'Ads', 'tab');
   await tap(page, 'New ad');
-  await addPhotos(page, 'Add banner', [drawAd({ seed: 0 })]);
+  await addPhotos(page, 'Add banner', [drawAd({ index: 0 })]);
   await fill(page, { 'What it says': 'Movers from ₹2,999', Link: 'https://example.com/move' });
   await tap(page, 'Save ad');
   await see(page, 'Turn off');
