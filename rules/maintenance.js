@@ -9,7 +9,7 @@ export const CATEGORIES = {
   electrical: 'Electrical',
   appliance: 'Appliance',
   structural: 'Structural',
-  pest: 'Pests',
+  pest: 'Pest control',
   other: 'Other',
 };
 /** From the least to the most pressing. */

@@ -96,7 +96,7 @@ test('the rest go in one push for each admin, which repeats nothing', async () =
   await nextBatch();
   assert.deepEqual(await urgenciesPushedTo(admin), ['high', 'medium']);
   const [row] = (await ok(admin.get('/me/notifications'))).items;
-  assert.deepEqual([row.body, row.link], ['Pests at Rose Cottage', `/repair/${id}`]);
+  assert.deepEqual([row.body, row.link], ['Pest control at Rose Cottage', `/repair/${id}`]);
 });
 
 test('a batch leaves out what the admin has acted on, and takes in what is reopened', async () => {
