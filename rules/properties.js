@@ -1,7 +1,8 @@
 import * as z from 'zod';
 import { personReply } from './accounts.js';
-import { choice, id, line, oneOf, optional, phone, timestamp, uuid } from './fields.js';
+import { choice, fromText, id, line, oneOf, optional, phone, timestamp, uuid } from './fields.js';
 import { pageQuery } from './paging.js';
+import { cleanText } from './text.js';
 import { DAY } from './time.js';
 
 /** The two sides of a property. */
@@ -22,8 +23,16 @@ export const INVITES_TO_ONE_NUMBER = {
   message: 'You have invited this number many times today.',
 };
 
+// People write an address line by line, as on an envelope.
+const onOneLine = (text) =>
+  cleanText(text)
+    .split('\n')
+    .map((part) => part.trim().replace(/,$/, ''))
+    .filter(Boolean)
+    .join(', ');
+
 export const propertyInput = z.object({
-  address: line({ missing: 'Enter the address.', max: 300 }),
+  address: fromText(onOneLine, line({ missing: 'Enter the address.', max: 300 })),
 });
 export const inviteInput = z.object({ phone });
 

@@ -113,6 +113,17 @@ test('a tenant who leaves keeps their requests, and the next never sees them', a
   await refused(setStatus(next, request, 'closed'), 404);
 });
 
+test('a request follows a corrected address, and outlives its property', async () => {
+  const { admin, tenant, property, request } = await startRequest();
+  const path = `/properties/${property.id}`;
+  await ok(admin.patch(path, { address: 'Flat 204, Sai Residency' }));
+  assert.equal((await seenBy(tenant, request)).address, 'Flat 204, Sai Residency');
+
+  await ok(admin.delete(`${path}/tenants/${tenant.id}`));
+  await ok(admin.delete(path));
+  for (const side of [admin, tenant]) assert.equal((await seenBy(side, request)).address, ADDRESS);
+});
+
 test('the list holds what I filed and what I administer, and filters them', async () => {
   const { admin, tenant, property, request: filed } = await startRequest();
   const [own, lodger] = [await addProperty(tenant), await server.signUp('Dev Sen')];

@@ -23,7 +23,7 @@ test('a property is added, corrected and removed by its admin alone', async () =
   const path = `/properties/${property.id}`;
   assert.ok((await refused(admin.post('/properties', { address: ' ' }), 422)).fields.address);
 
-  await ok(admin.patch(path, { address: " १२, D'Souza <Villa>,\n Baner " }));
+  await ok(admin.patch(path, { address: " १२\r\nD'Souza <Villa>,\n\n Baner " }));
   assert.equal((await seenBy(tenant, property)).address, "१२, D'Souza <Villa>, Baner");
   await refused(tenant.patch(path, { address: 'Mine' }), 403);
   await refused(invite(tenant, property, stranger.phone), 403);

@@ -1,10 +1,16 @@
 import { pageByTime } from '../core/paging.js';
 import { allOf, assignments, sql, values } from '../core/sql.js';
 
+const CURRENT_ADDRESS = sql`(
+  select p.address from tenancies t join properties p on p.id = t.property_id
+  where (t.property_id, t.tenant_id) = (r.property_id, r.tenant_id))`;
+
 // Who may read a request, and as what: its tenant and its admin. The list and the detail share it.
 // The address follows the property's while the tenancy lasts, and is then the one it was filed at.
+// Subqueries, not joins: PostgreSQL then merges the two sides' indexes and stops at a page.
 const requestsOf = (viewerId, { id, role, propertyId, stage }) => sql`
-  select r.*, coalesce(p.address, r.filed_address) as address, p.id is null as tenancy_ended,
+  select r.*, coalesce(${CURRENT_ADDRESS}, r.filed_address) as address,
+    ${CURRENT_ADDRESS} is null as tenancy_ended,
     (select public_person(u) from users u where u.id = r.tenant_id and first_name is not null) as tenant,
     (select public_person(u) from users u where u.id = r.admin_id and first_name is not null) as admin
   from (
@@ -12,8 +18,6 @@ const requestsOf = (viewerId, { id, role, propertyId, stage }) => sql`
     union all
     select *, admin_id, text 'admin' from maintenance_requests
   ) r
-  left join tenancies t on (t.property_id, t.tenant_id) = (r.property_id, r.tenant_id)
-  left join properties p on p.id = t.property_id
   where ${allOf(
     sql`r.viewer_id = ${viewerId}`,
     id && sql`r.id = ${id}`,

@@ -10,11 +10,11 @@ export const CATEGORY_ICONS = {
 };
 
 export const URGENCY_LOOKS = {
-  low: { tone: 'neutral', icon: 'chevron-down', advice: 'It can wait a week or two.' },
+  low: { tone: 'neutral', icon: 'arrow-down', advice: 'It can wait a week or two.' },
   medium: { tone: 'neutral', icon: 'equal', advice: 'It should be fixed within a few days.' },
   high: {
     tone: 'caution',
-    icon: 'chevron-double-up',
+    icon: 'arrow-up',
     advice: 'It needs someone today or tomorrow.',
   },
   emergency: { tone: 'danger', icon: 'alert', advice: 'Your landlord is alerted at once.' },
