@@ -35,20 +35,24 @@ export const distanceKm = (from, to) => {
 
 const clamp = (value, low, high) => Math.min(Math.max(value, low), high);
 
+// A little slack: a cell too many costs a look-up, a cell too few loses results.
+const SLACK = 1.01;
+
+/** The square that holds a circle. */
+export const boxAround = ({ lat, lon }, radiusKm) => {
+  const latSpan = (radiusKm * SLACK) / KM_PER_DEGREE;
+  const lonSpan = (radiusKm * SLACK) / kmPerDegreeOfLongitude(lat);
+  return { south: lat - latSpan, west: lon - lonSpan, north: lat + latSpan, east: lon + lonSpan };
+};
+
 /** The 5-character geohash cells, about 5 km wide, that a circle touches. */
 export const cellsTouching = (centre, radiusKm) => {
-  // A little slack: a cell too many costs a look-up, a cell too few loses results.
-  const reach = radiusKm * 1.01;
-  const latSpan = reach / KM_PER_DEGREE;
-  const lonSpan = reach / kmPerDegreeOfLongitude(centre.lat);
-  const { lat, lon } = centre;
-  return ngeohash
-    .bboxes(lat - latSpan, lon - lonSpan, lat + latSpan, lon + lonSpan, 5)
-    .filter((cell) => {
-      const [south, west, north, east] = ngeohash.decode_bbox(cell);
-      const nearest = { lat: clamp(lat, south, north), lon: clamp(lon, west, east) };
-      return distanceKm(centre, nearest) <= reach;
-    });
+  const box = boxAround(centre, radiusKm);
+  return ngeohash.bboxes(box.south, box.west, box.north, box.east, 5).filter((cell) => {
+    const [south, west, north, east] = ngeohash.decode_bbox(cell);
+    const nearest = { lat: clamp(centre.lat, south, north), lon: clamp(centre.lon, west, east) };
+    return distanceKm(centre, nearest) <= radiusKm * SLACK;
+  });
 };
 
 export const isInIndia = ({ lat, lon }) =>

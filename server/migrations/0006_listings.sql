@@ -41,18 +41,25 @@ create table listings (
 );
 create index on listings (owner_id, created_at, id);
 
--- A search reads the top of each nearby cell from these alone, and only then the table.
-create index listings_newest on listings (cell, created_at, id)
-  include (kind, type, rent, furnishing, gender_pref, lat, lon, owner_id)
-  where is_shown;
-create index listings_newest_of_type on listings (cell, type, created_at, id)
-  include (kind, rent, furnishing, gender_pref, lat, lon, owner_id)
-  where is_shown;
-create index listings_by_rent on listings (cell, rent, id)
-  include (kind, type, furnishing, gender_pref, lat, lon, owner_id)
-  where is_shown;
-create index listings_newest_anywhere on listings (created_at, id) where is_shown;
-create index listings_by_rent_anywhere on listings (rent, id) where is_shown;
+-- A search reads the top of each nearby cell from these alone, and only then the table. Filters
+-- are keys and not merely included, as a row is then passed over inside the index, which is quicker.
+create index listings_newest
+  on listings (cell, created_at, id, rent, lat, lon, kind, furnishing)
+  include (type, gender_pref, owner_id) where is_shown;
+create index listings_newest_of_type
+  on listings (cell, type, created_at, id, rent, lat, lon, kind, furnishing)
+  include (gender_pref, owner_id) where is_shown;
+create index listings_newest_anywhere
+  on listings (created_at, id, rent, type, kind, furnishing) where is_shown;
+create index listings_by_rent
+  on listings (cell, rent, id, lat, lon, kind, furnishing)
+  include (type, gender_pref, owner_id, created_at) where is_shown;
+create index listings_by_rent_of_type
+  on listings (cell, type, rent, id, lat, lon, kind, furnishing)
+  include (gender_pref, owner_id, created_at) where is_shown;
+create index listings_by_rent_anywhere on listings (rent, id, kind, furnishing) where is_shown;
+create index listings_by_rent_of_type_anywhere
+  on listings (type, rent, id, kind, furnishing) where is_shown;
 
 -- Lets a reader who is paging by price keep the order that they began with.
 create table price_changes (

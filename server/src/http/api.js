@@ -3,13 +3,15 @@ import cors from '@fastify/cors';
 import helmet from '@fastify/helmet';
 import swagger from '@fastify/swagger';
 import Fastify, { LogController } from 'fastify';
-import { jsonSchemaTransform, serializerCompiler } from 'fastify-type-provider-zod';
+import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import * as z from 'zod';
 import { asRefusal, notFound, validated } from '../core/errors.js';
 import { guardRoutes } from './access.js';
 import { serveBrowserBuild } from './browserBuild.js';
 
 const MAX_BODY_BYTES = 512 * 1024;
+// Up to this size, zipping a reply in one call costs less than setting up a stream for it.
+const PAGE_BYTES = 64 * 1024;
 
 const idempotencyHeader = z.object({
   'idempotency-key': z.string().max(200, 'Keep the key to 200 characters.').optional(),
@@ -29,6 +31,12 @@ const sendRefusal = (error, request, reply) => {
   reply.code(refusal.status).send(refusal.toJSON());
 };
 
+// Only what a route's reply schema lists leaves the server. It is compiled when first needed.
+const replyWriter = ({ schema }) => {
+  let compiled;
+  return (reply) => JSON.stringify((compiled ??= z.compile(schema)).parse(reply));
+};
+
 /** A Fastify instance with everything that routes share, and no topic's routes yet. */
 export const createApi = async (parts) => {
   const { settings, log, db, idempotency } = parts;
@@ -41,7 +49,7 @@ export const createApi = async (parts) => {
   });
 
   api.setValidatorCompiler(({ schema }) => (input) => ({ value: validated(schema, input ?? {}) }));
-  api.setSerializerCompiler(serializerCompiler);
+  api.setSerializerCompiler(replyWriter);
   api.setErrorHandler(sendRefusal);
   api.decorateRequest('user', null);
 
@@ -78,7 +86,11 @@ export const createApi = async (parts) => {
       maxAge: 3600,
     });
   }
-  await api.register(compress, { encodings: ['gzip'], globalDecompression: false });
+  await api.register(compress, {
+    encodings: ['gzip'],
+    globalDecompression: false,
+    syncThreshold: PAGE_BYTES,
+  });
   await api.register(swagger, { openapi: OPENAPI, transform: jsonSchemaTransform });
 
   api.addHook('onRequest', guardRoutes(parts));
