@@ -1,10 +1,18 @@
 import { View } from 'react-native';
 
 /** Children side by side. With `spread`, the first and last go to the two ends. */
-const Row = ({ gap = 8, align = 'center', wrap = false, spread = false, style, ...props }) => (
+const Row = ({
+  gap = 8,
+  rowGap = gap,
+  align = 'center',
+  wrap = false,
+  spread = false,
+  style,
+  ...props
+}) => (
   <View
     style={[
-      { alignItems: align, flexDirection: 'row', gap },
+      { alignItems: align, columnGap: gap, flexDirection: 'row', rowGap },
       wrap && { flexWrap: 'wrap' },
       spread && { justifyContent: 'space-between' },
       style,

@@ -1,4 +1,3 @@
-import { StyleSheet } from 'react-native';
 import { compareHabits } from '../../../rules/habits';
 import { useMe } from '../../hooks/accounts';
 import { tones } from '../../theme';
@@ -21,7 +20,7 @@ const ListingCard = ({ listing, area }) => {
       area={area}
       corner={!isMine && <SaveButton id={listing.id} />}
     >
-      <Row gap={4} wrap style={styles.facts}>
+      <Row gap={14} rowGap={4} wrap>
         {factsOf(listing).map(({ icon, label }) => (
           <Fact key={icon} icon={icon}>
             {label}
@@ -36,9 +35,5 @@ const ListingCard = ({ listing, area }) => {
     </PublishedCard>
   );
 };
-
-const styles = StyleSheet.create({
-  facts: { columnGap: 14 },
-});
 
 export default ListingCard;

@@ -43,7 +43,7 @@ const ListingScreen = ({
             />
           )}
         </Row>
-        <OwnerCard view={listingView} record={listing} />
+        {!isMine && <OwnerCard view={listingView} record={listing} />}
         {listing.description !== '' && (
           <Section title="About this home" gap={6}>
             <Text selectable>{listing.description}</Text>

@@ -19,6 +19,11 @@ jest.mock('react-native-webview', () => ({
   default: 'WebView',
   WebView: 'WebView',
 }));
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: 'DateTimePicker',
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
 
 jest.mock('react-native-keychain', () => {
