@@ -1,1 +1,7 @@
-export const agreementsTopic = () => ({});
+import { agreementRoutes } from './routes.js';
+import { createAgreements } from './service.js';
+
+export const agreementsTopic = (parts) => ({
+  service: createAgreements(parts),
+  routes: agreementRoutes,
+});

@@ -1,0 +1,28 @@
+import { Piscina } from 'piscina';
+import { invalid } from '../core/errors.js';
+
+// Setting type takes time and memory. A thread of its own holds up no request, loads pdfkit and
+// the fonts only when a PDF is asked for, and gives their memory back once none is waiting.
+const printer = new Piscina({
+  filename: new URL('./pdf.js', import.meta.url).href,
+  name: 'pdfOf',
+  minThreads: 0,
+  maxThreads: 1,
+  resourceLimits: { maxOldGenerationSizeMb: 128, maxYoungGenerationSizeMb: 4 },
+});
+
+// pdfkit's work on a word grows with the square of its length.
+const LONGEST_WORD = 400;
+const hasEndlessWord = ({ text }) => text.split(' ').some(({ length }) => length > LONGEST_WORD);
+
+const cannotPrint = (what) =>
+  invalid({ body: `The PDF cannot print ${what}. Change that, or share as text.` });
+
+export const printPdf = async (blocks) => {
+  if (blocks.some(({ lines }) => lines.flat().some(hasEndlessWord))) {
+    throw cannotPrint(`over ${LONGEST_WORD} characters in a row with no space`);
+  }
+  const { bytes, unprintable } = await printer.run(blocks);
+  if (unprintable) throw cannotPrint(`“${unprintable.slice(0, 8).join(' ')}”`);
+  return Buffer.from(bytes);
+};
