@@ -2,6 +2,7 @@ import * as z from 'zod';
 import { personReply } from './accounts.js';
 import { areaKey, fromText, oneOf, paragraph, timestamp, uploads, uuid } from './fields.js';
 import { VISIBILITIES } from './flags.js';
+import { withAreaName } from './neighbourhood.js';
 import { pageQuery } from './paging.js';
 import { cleanLine } from './text.js';
 
@@ -38,6 +39,12 @@ export const postInput = z.object({
     .max(MAX_TAGS, `Use at most ${MAX_TAGS} tags.`)
     .default([]),
 });
+
+/** The form has tags to tap and a line to type others in. */
+export const postFormInput = z.preprocess(
+  ({ tags, typedTags, ...rest }) => ({ ...rest, tags: [...tags, ...splitTags(typedTags)] }),
+  withAreaName(postInput),
+);
 
 export const commentInput = z.object({
   text: paragraph({ missing: 'Write a comment first.', max: 1000 }),

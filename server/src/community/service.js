@@ -24,7 +24,7 @@ const COMMENTS = {
   describe: ({ postId }) => ({ title: 'Comment on a post', photos: [], link: links.post(postId) }),
 };
 
-const withAreaName = (post) => ({ ...post, areaName: placeOfCell(post.areaKey).name });
+const withLocality = (post) => ({ ...post, areaName: placeOfCell(post.areaKey).name });
 
 export const createCommunity = (parts) => {
   const { db, notifications } = parts;
@@ -32,7 +32,7 @@ export const createCommunity = (parts) => {
   const comments = createScreened(parts, COMMENTS);
 
   const read = async (tx, viewer, id) =>
-    withAreaName(found(await queries.findReadablePost(tx, viewer, id), 'post'));
+    withLocality(found(await queries.findReadablePost(tx, viewer, id), 'post'));
 
   /** A post that may be liked or commented on, locked so that it stays so. */
   const lockShown = async (tx, viewer, id) => {
@@ -67,7 +67,7 @@ export const createCommunity = (parts) => {
     feed: async (viewer, { areaKey, ...query }) => {
       const areaKeys = neighbourhoodOf(areaKey);
       const page = await queries.pageOfFeed(db, viewer, { ...query, areaKeys });
-      return { ...page, items: page.items.map(withAreaName) };
+      return { ...page, items: page.items.map(withLocality) };
     },
 
     read: (viewer, id) => read(db, viewer, id),

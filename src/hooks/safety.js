@@ -1,0 +1,50 @@
+import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { withAreaName } from '../../rules/neighbourhood';
+import { safetyReportInput } from '../../rules/safety';
+import { safetyApi } from '../services/safety';
+import { useServerForm } from './forms';
+import { usePagedQuery } from './paging';
+
+const meta = { stored: true, live: true };
+const reportFormInput = withAreaName(safetyReportInput);
+
+export const useRefreshSafety = () => {
+  const queryClient = useQueryClient();
+  return () => queryClient.invalidateQueries({ queryKey: ['safety'] });
+};
+
+export const useAreaScore = (areaKey) =>
+  useQuery({
+    queryKey: ['safety', 'score', areaKey],
+    queryFn: () => safetyApi.score(areaKey),
+    meta,
+  });
+
+export const useSafetyReports = (areaKey) =>
+  usePagedQuery({
+    queryKey: ['safety', 'reports', areaKey],
+    fetchPage: (page) => safetyApi.reports({ areaKey, ...page }),
+    meta,
+  });
+
+export const useSafetyReportForm = ({ areaKey = null, areaName = '', onDone }) => {
+  const refresh = useRefreshSafety();
+  return useServerForm({
+    schema: reportFormInput,
+    defaultValues: {
+      areaKey,
+      areaName,
+      category: null,
+      severity: null,
+      timeOfDay: null,
+      text: '',
+      photo: null,
+    },
+    draftKey: `safety-report/${areaKey ?? 'anywhere'}`,
+    send: safetyApi.file,
+    onDone: (report) => {
+      refresh();
+      onDone(report);
+    },
+  });
+};
