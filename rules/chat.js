@@ -11,6 +11,7 @@ import {
   uuid,
   wholeNumber,
 } from './fields.js';
+import { findPhones, findUpiIds } from './identifiers.js';
 import { pageQuery } from './paging.js';
 import { cleanLine } from './text.js';
 import { MINUTE, SECOND } from './time.js';
@@ -48,11 +49,33 @@ export const availabilityOf = (record) => {
   return record.status in AVAILABILITY ? record.status : 'unavailable';
 };
 
+export const contextTitle = ({ context, contextType }) =>
+  context.title ?? `Deleted ${CONTEXT_TYPES[contextType]}`;
+
+export const otherName = ({ other }) => other?.firstName ?? DELETED_USER;
+
 /** One short line that stands for a message in a list or a push. */
 export const previewOf = ({ text }) => {
   const characters = [...cleanLine(text ?? 'Photo')];
   const ending = characters.length > PREVIEW_LENGTH ? '…' : '';
   return characters.slice(0, PREVIEW_LENGTH).join('') + ending;
+};
+
+const WARNINGS = {
+  upi: {
+    title: 'This message has a UPI ID',
+    message: 'Never pay a token or deposit before you have met and seen what you are paying for.',
+  },
+  phone: {
+    title: 'This message has a phone number',
+    message: 'Fraudsters like to move to calls or WhatsApp. Keep what you agree in this chat.',
+  },
+};
+
+/** The `{title, message}` that both members are shown beside a text, or null. */
+export const warningFor = (text) => {
+  if (findUpiIds(text).length > 0) return WARNINGS.upi;
+  return findPhones(text).length > 0 ? WARNINGS.phone : null;
 };
 
 export const threadInput = z.object({

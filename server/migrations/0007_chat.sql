@@ -35,6 +35,6 @@ create table messages (
   image_url text,
   sent_at timestamptz not null,
   primary key (thread_id, seq),
-  constraint sent_once unique (sender_id, thread_id, client_id)
+  unique (sender_id, thread_id, client_id)
 );
 create index messages_with_images on messages (thread_id) where image_url is not null;

@@ -5,6 +5,7 @@ import { ALERT_GAP } from '../../rules/chat.js';
 import { sql } from '../../server/src/core/sql.js';
 import { hear, newEnquiry, openThread, say, textsOf, wholeHistory } from '../support/chat.js';
 import { ok, refused } from '../support/client.js';
+import { postItem } from '../support/items.js';
 import { postListing } from '../support/listings.js';
 import { startTestServer } from '../support/testServer.js';
 
@@ -202,4 +203,16 @@ test('someone on another node hears live, and is pushed once their app goes', as
   });
   ownerSocket.disconnect();
   assert.deepEqual(await pushed, [owner.id, `${'क'.repeat(120)}…`]);
+});
+
+test('a chat about an item says when it is sold, and no new one starts', async () => {
+  const seller = await server.verified('Rohan Kale');
+  const [buyer, latecomer] = [await server.signUp('Asha Rao'), await server.signUp('Bala Menon')];
+  const { id, title, price, photos } = await postItem(server, seller);
+  const thread = await openThread(buyer, { id }, 'item');
+  assert.deepEqual(thread.context, { availability: 'available', title, price, photo: photos[0] });
+
+  await ok(seller.post(`/items/${id}/sold`));
+  assert.equal((await openThread(buyer, { id }, 'item')).context.availability, 'sold');
+  await refused(latecomer.post('/threads', { contextType: 'item', contextId: id }), 404);
 });

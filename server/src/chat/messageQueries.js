@@ -42,40 +42,37 @@ const APPEND_FIELDS = ['threadId', 'senderId', 'clientId', 'text', 'imageUrl', '
 const given = Object.fromEntries(APPEND_FIELDS.map((name, index) => [name, raw(`$${index + 1}`)]));
 
 const countForRecipient = (mine) => sql`
-  ${mine('unread')} = ${mine('unread')} + (${mine('id')} = other.id)::integer,
+  ${mine('unread')} = ${mine('unread')} + (${mine('id')} = recipient_id)::integer,
   ${mine('alert_seq')} = coalesce(${mine('alert_seq')}, case
-    when ${mine('id')} = other.id and (${mine('alerted_at')} > ${given.quietSince}) is not true
-    then last_seq + 1 end)`;
+    when ${mine('id')} = recipient_id and (${mine('alerted_at')} > ${given.quietSince}) is not true
+    then m.seq end)`;
 
 const APPEND = sql`
-  with thread as (
-    update threads t
-    set last_seq = last_seq + 1, last_message_at = greatest(last_message_at, ${given.now}),
-      ${join(forEachSide(countForRecipient))}
-    from users other
-    where t.id = ${given.threadId}
-      and other.id = case ${given.senderId}::uuid
-        when t.owner_id then t.asker_id when t.asker_id then t.owner_id end
-      and ${closedReason(given.senderId)} is null
-      and not exists (
-        select from messages
-        where (sender_id, thread_id, client_id)
-          = (${given.senderId}, ${given.threadId}, ${given.clientId}))
-    returning last_seq, last_message_at, other.id as recipient_id,
-      last_seq in (owner_alert_seq, asker_alert_seq) as starts_alert
-  ), message as (
+  with turn as (
+    select last_seq + 1 as seq, greatest(last_message_at, ${given.now}) as sent_at,
+      other.id as recipient_id
+    from threads t
+    join users other on other.id = case ${given.senderId}::uuid
+      when t.owner_id then t.asker_id when t.asker_id then t.owner_id end
+    where t.id = ${given.threadId} and ${closedReason(given.senderId)} is null
+    for no key update of t
+  ), m as (
     insert into messages (thread_id, seq, sender_id, client_id, text, image_url, sent_at)
-    select ${given.threadId}, last_seq, ${given.senderId}, ${given.clientId}, ${given.text},
-      ${given.imageUrl}, last_message_at
-    from thread
+    select ${given.threadId}, seq, ${given.senderId}, ${given.clientId}, ${given.text},
+      ${given.imageUrl}, sent_at
+    from turn
+    on conflict (sender_id, thread_id, client_id) do nothing
     returning id, seq, sent_at
   )
-  select message.*, recipient_id,
+  update threads t
+  set last_seq = m.seq, last_message_at = m.sent_at, ${join(forEachSide(countForRecipient))}
+  from turn, m
+  where t.id = ${given.threadId}
+  returning m.*, recipient_id,
     (select first_name from users where id = ${given.senderId}) as sender_name,
-    case when starts_alert then (graphile_worker.add_job('alertRecipient',
-      json_build_object('threadId', ${given.threadId}::uuid, 'userId', recipient_id))).id
-    end as alert_job_id
-  from thread, message`.text;
+    case when m.seq in (owner_alert_seq, asker_alert_seq) then (graphile_worker.add_job(
+      'alertRecipient', json_build_object('threadId', t.id, 'userId', recipient_id))).id
+    end as alert_job_id`.text;
 
 /**
  * Takes the thread's next `seq`, stores the message and queues its push, all in one statement.

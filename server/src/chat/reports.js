@@ -1,4 +1,4 @@
-import { CONTEXT_TYPES } from '../../../rules/chat.js';
+import { contextTitle } from '../../../rules/chat.js';
 import { links } from '../../../rules/links.js';
 import { counted } from '../../../rules/text.js';
 import { contextsOf } from './contexts.js';
@@ -20,10 +20,10 @@ const findForModerator = async (db, id) => {
   const report = await findOpenReport(db, id);
   await setImageAudience(db, id, report ? 'staff' : 'private');
   const latest = report ? await messagesBefore(db, id, thread.lastSeq + 1, MESSAGES_SHOWN) : [];
-  const [{ title }] = await contextsOf(db, [thread]);
+  const [context] = await contextsOf(db, [thread]);
   return {
     authorId: report?.subjectId ?? null,
-    title: `Chat about ${title ?? `a deleted ${CONTEXT_TYPES[thread.contextType]}`}`,
+    title: `Chat: ${contextTitle({ ...thread, context })}`,
     text: counted(thread.lastSeq, 'message'),
     photos: [],
     link: links.thread(id),

@@ -7,11 +7,6 @@ import { findThread } from './queries.js';
 export const closedRefusal = (reason) =>
   forbidden(reason.startsWith('blocked') ? 'blocked' : 'chat_closed', CLOSED_REASONS[reason]);
 
-// Two copies of a message can pass the statement's own check together. The index stops the second.
-const ignoreRepeat = (error) => {
-  if (error.constraint !== 'sent_once') throw error;
-};
-
 /** Gives `send(user, message)`, which stores it once however often it comes, and gives the ack. */
 export const createSending = ({ db, clock, media }, tell) => {
   const appendWithImage = (draft) =>
@@ -34,8 +29,7 @@ export const createSending = ({ db, clock, media }, tell) => {
     const content = { threadId, clientId, text, imageUrl, senderId: user.id };
     const now = clock.now();
     const draft = { ...content, now, quietSince: shifted(now, -ALERT_GAP) };
-    const append = imageUrl ? appendWithImage(draft) : appendMessage(db, draft);
-    const stored = await append.catch(ignoreRepeat);
+    const stored = await (imageUrl ? appendWithImage(draft) : appendMessage(db, draft));
 
     if (stored) {
       const { id, seq, sentAt, senderName, recipientId } = stored;
