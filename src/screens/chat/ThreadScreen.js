@@ -1,0 +1,69 @@
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { otherName } from '../../../rules/chat';
+import { BADGES } from '../../../rules/kyc';
+import ClosedNotice from '../../components/chat/ClosedNotice';
+import Composer from '../../components/chat/Composer';
+import PinnedSubject from '../../components/chat/PinnedSubject';
+import ThreadMenu from '../../components/chat/ThreadMenu';
+import ThreadMessages from '../../components/chat/ThreadMessages';
+import QueryView, { isGone } from '../../components/common/QueryView';
+import Screen from '../../components/common/Screen';
+import Stack from '../../components/common/Stack';
+import Avatar from '../../components/people/Avatar';
+import { useParts } from '../../context/parts';
+import { useThread } from '../../hooks/chat';
+
+const standingOf = ({ other, closedReason }) => {
+  if (closedReason === 'suspended') return 'Suspended';
+  return other && (BADGES[other.badge?.level] ?? 'Not verified');
+};
+
+const ThreadScreen = ({ route }) => {
+  const { KeyboardAvoidingView } = useParts();
+  const insets = useSafeAreaInsets();
+  const query = useThread(route.params.id);
+  const thread = query.data;
+
+  if (!thread || isGone(query)) {
+    return (
+      <Screen title="Chat">
+        <QueryView query={query} />
+      </Screen>
+    );
+  }
+
+  return (
+    <KeyboardAvoidingView
+      key={thread.id}
+      behavior="padding"
+      // The keyboard covers the home bar, so the room that the footer keeps for it goes under too.
+      keyboardVerticalOffset={-insets.bottom}
+      style={styles.fill}
+    >
+      <Screen
+        title={otherName(thread)}
+        subtitle={standingOf(thread)}
+        leading={
+          <Stack style={styles.avatar}>
+            <Avatar person={thread.other} size={40} />
+          </Stack>
+        }
+        actions={<ThreadMenu thread={thread} />}
+        footer={
+          thread.closedReason ? <ClosedNotice thread={thread} /> : <Composer threadId={thread.id} />
+        }
+      >
+        <PinnedSubject thread={thread} />
+        <ThreadMessages thread={thread} />
+      </Screen>
+    </KeyboardAvoidingView>
+  );
+};
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  avatar: { marginRight: 6 },
+});
+
+export default ThreadScreen;
