@@ -3,7 +3,7 @@ import ngeohash from 'ngeohash';
 export const INDIA_BOUNDS = { south: 6, north: 37.5, west: 68, east: 97.5 };
 export const KM_PER_DEGREE = 111.195;
 
-const STEPS_PER_DEGREE = 200;
+export const STEPS_PER_DEGREE = 200;
 const toRadians = (degrees) => (degrees * Math.PI) / 180;
 
 /** Rounds to 0.005°, about 500 m, so that nothing stored reveals a home's exact point. */

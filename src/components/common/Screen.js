@@ -9,15 +9,16 @@ import Stack from './Stack';
 import Text from './Text';
 
 /**
- * A page with a title bar. A tab's screen has `isTab`, and no Back. `actions` go in the bar, and
- * `footer` is pinned at the bottom. Give it a PagedList or a Scroller.
+ * A page with a title bar. A tab's screen has `isTab`, and no Back. `leading` and `actions` go in
+ * the bar, and `footer` is pinned at the bottom. Give it a PagedList or a Scroller.
  */
-const Screen = ({ title, subtitle, isTab = false, actions, footer, wide, children }) => {
+const Screen = ({ title, subtitle, isTab = false, leading, actions, footer, wide, children }) => {
   const goBack = useGoBack();
   return (
     <Page wide={wide}>
       <Row gap={4} style={[styles.bar, isTab && styles.tabBar]}>
         {!isTab && <IconButton icon="arrow-left" label="Back" onPress={goBack} />}
+        {leading}
         <Stack gap={0} grow>
           <Text variant={isTab ? 'title' : 'heading'} role="heading" numberOfLines={1}>
             {title}

@@ -9,12 +9,14 @@ const ACTIONS = {
   publish: { title: 'Publish', done: 'Sent for review' },
   pause: { title: 'Pause', done: 'Paused' },
   resume: { title: 'Resume', done: 'Resumed' },
+  relist: { title: 'Sell again', done: 'Put back on sale' },
   sold: {
     title: 'Mark sold',
     done: 'Marked as sold',
     question: {
       title: 'Mark it as sold?',
-      message: 'It leaves the market for good. Your chats stay.',
+      message:
+        'It leaves the market, and your chats stay. If the sale falls through, you can put it back.',
       action: 'Yes, it is sold',
     },
   },

@@ -14,7 +14,7 @@ const FilterForm = ({ schema, blank, Fields, filters, onApply, onClear, onClose 
 
   const apply = form.handleSubmit((values) => {
     onClose();
-    onApply(eachField((name) => values[name] || undefined));
+    onApply(eachField((name) => values[name] ?? undefined));
   });
 
   const clear = () => {

@@ -4,7 +4,9 @@ import Text from '../common/Text';
 
 const Price = ({ view, record, variant = 'price' }) => (
   <Row gap={4} align="baseline">
-    <Text variant={variant}>{formatRupees(record[view.priceField])}</Text>
+    <Text variant={variant}>
+      {record[view.priceField] === 0 ? 'Free' : formatRupees(record[view.priceField])}
+    </Text>
     {view.priceUnit && <Text variant="meta">{view.priceUnit}</Text>}
   </Row>
 );

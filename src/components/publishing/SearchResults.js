@@ -104,7 +104,7 @@ const SearchResults = ({
         skeleton={<Skeleton count={2} photoHeight={CARD_PHOTO_HEIGHT} />}
         empty={{
           icon: 'magnify',
-          title: `Nothing found near ${area.name}`,
+          title: `${filters.q ? `No "${filters.q}"` : 'Nothing found'} near ${area.name}`,
           message: 'Try a wider search or another area.',
           action: wayOut,
         }}

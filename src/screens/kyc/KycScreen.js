@@ -8,6 +8,7 @@ import Screen from '../../components/common/Screen';
 import Scroller from '../../components/common/Scroller';
 import Section from '../../components/common/Section';
 import Text from '../../components/common/Text';
+import { itemView } from '../../components/items/itemView';
 import KycForm from '../../components/kyc/KycForm';
 import KycSteps from '../../components/kyc/KycSteps';
 import { listingView } from '../../components/listings/listingView';
@@ -75,6 +76,7 @@ const Progress = ({ kyc: { badge, latest }, need }) => {
         />
       )}
       <WaitingDrafts view={listingView} />
+      <WaitingDrafts view={itemView} />
       {!isPending && badge && <MoreDocuments badge={badge} />}
       {!isPending && !badge && (
         <>
