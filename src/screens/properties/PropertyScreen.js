@@ -54,7 +54,7 @@ const PropertyScreen = ({ navigation, route }) => {
   const draftAgreement = ({ address }) =>
     navigation.navigate('NewAgreement', {
       address,
-      ...(role === 'admin' && { licensorName: name }),
+      ...(role === 'admin' ? { licensorName: name } : { licenseeName: name }),
     });
 
   const overviewOf = (property) => (
