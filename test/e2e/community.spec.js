@@ -18,6 +18,7 @@ test('acceptance 12: a post that three people flag is hidden on refresh', async 
   await see(page, spam.text);
 
   const flagging = await openApp(third, `/post/${spam.id}`);
+  await tap(flagging, 'Options for this post');
   await tap(flagging, 'Report this post');
   await choose(flagging, 'Spam');
   await tap(flagging, 'Send report');
@@ -28,7 +29,7 @@ test('acceptance 12: a post that three people flag is hidden on refresh', async 
   await see(page, honest.text);
 });
 
-test('neighbours post, like, comment, filter by tag and delete', async ({ server, openApp }) => {
+test('neighbours post, like, comment, filter, delete and block', async ({ server, openApp }) => {
   const [asha, bala] = await signUpNeighbours(server);
   const earlier = await writePost(bala, 'tek9d9', { tags: ['water'] });
   const text = 'रविवार को <b>farmers’ market</b> लगेगा';
@@ -65,4 +66,7 @@ test('neighbours post, like, comment, filter by tag and delete', async ({ server
   await tap(page, 'Clear #sunday market');
   await expect(page.getByRole('article')).toHaveCount(1);
   await expect(page.getByRole('button', { name: 'Like, 0 likes' })).toBeVisible();
+
+  for (const name of ['Options for this post', 'Block Bala', 'Block']) await tap(page, name);
+  await see(page, 'No posts here yet');
 });

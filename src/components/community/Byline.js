@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { useMe } from '../../hooks/accounts';
+import { useBlocking } from '../../hooks/blocks';
 import { useRefreshCommunity } from '../../hooks/community';
 import { confirm } from '../../stores/confirmation';
 import { colors } from '../../theme';
@@ -8,10 +9,17 @@ import IconButton from '../common/IconButton';
 import ReportButton from '../flags/ReportButton';
 import PersonLine from '../people/PersonLine';
 
-/** Who wrote a `post` or `comment` and when, with Delete for its author and Report for others. */
+/** Who wrote a `post` or `comment` and when, with Delete for its author, or Report and Block. */
 const Byline = ({ noun, written: { id, author, areaName, createdAt }, size, onDelete }) => {
   const me = useMe();
   const refresh = useRefreshCommunity();
+  const { block } = useBlocking();
+  const blockAuthor = {
+    icon: 'account-cancel-outline',
+    tone: 'danger',
+    title: `Block ${author.firstName}`,
+    onPress: () => block(author),
+  };
 
   const askToDelete = async () => {
     const question = {
@@ -37,7 +45,13 @@ const Byline = ({ noun, written: { id, author, areaName, createdAt }, size, onDe
           style={styles.corner}
         />
       ) : (
-        <ReportButton targetType={noun} targetId={id} onClosed={refresh} style={styles.corner} />
+        <ReportButton
+          targetType={noun}
+          targetId={id}
+          otherChoices={[blockAuthor]}
+          onClosed={refresh}
+          style={styles.corner}
+        />
       )}
     </PersonLine>
   );
