@@ -1,5 +1,3 @@
-import { Disk } from 'flydrive';
-import { FSDriver } from 'flydrive/drivers/fs';
 import { createLog } from '../server/src/core/log.js';
 import { createServer } from '../server/src/server.js';
 import { createDatabaseIfMissing } from './database.js';
@@ -18,7 +16,6 @@ export const createDevServer = async ({ log = createLog('warn'), ...settings }) 
   const server = await createServer({
     settings: { host: '127.0.0.1', secret: 'for development only', aiTimeoutMs: 5000, ...settings },
     gateways,
-    disk: new Disk(new FSDriver({ location: settings.mediaDir, visibility: 'private' })),
     clock,
     log,
   });

@@ -1,5 +1,3 @@
-import { Disk } from 'flydrive';
-import { FSDriver } from 'flydrive/drivers/fs';
 import { createLog } from './core/log.js';
 import { createAiGateway } from './gateways/ai.js';
 import { createPushGateway } from './gateways/push.js';
@@ -16,12 +14,11 @@ try {
       push: createPushGateway(settings.push),
       ai: settings.ai && createAiGateway(settings.ai),
     },
-    disk: new Disk(new FSDriver({ location: settings.mediaDir, visibility: 'private' })),
     clock: { now: () => new Date() },
-    log: createLog('info'),
+    log: createLog(settings.logLevel),
   });
-  await server.start();
   for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, server.stop);
+  await server.start();
 } catch (error) {
   console.error(`Pakka could not start: ${error.message || error.code}`);
   process.exit(1);

@@ -7,13 +7,14 @@ import { createRates } from './core/rates.js';
 import { createAi } from './gateways/ai.js';
 import { createApi } from './http/api.js';
 import { serveSockets } from './http/sockets.js';
+import { openDisk } from './media/disk.js';
 import { assembleTopics } from './topics.js';
 
 /**
  * Migrates the database and assembles one node: API, sockets and jobs. The entry point hands in
- * the outside world: `gateways` (`sms`, `push`, `ai`), a flydrive `disk`, the `clock` and the `log`.
+ * the outside world: `gateways` (`sms`, `push`, `ai`), the `clock` and the `log`.
  */
-export const createServer = async ({ settings, gateways, disk, clock, log }) => {
+export const createServer = async ({ settings, gateways, clock, log }) => {
   await migrate(settings.databaseUrl, log);
   const db = openDatabase(settings.databaseUrl, log);
   // The job queue and live events each hold a connection open, so they have a pool of their own.
@@ -22,7 +23,7 @@ export const createServer = async ({ settings, gateways, disk, clock, log }) => 
   const { parts, routes } = assembleTopics({
     settings,
     db,
-    disk,
+    disk: await openDisk(settings),
     clock,
     log,
     sms: gateways.sms,

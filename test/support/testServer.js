@@ -1,17 +1,17 @@
-import { randomUUID } from 'node:crypto';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { devDatabaseUrl, dropDatabase, siblingUrl } from '../../dev/database.js';
+import { dropDatabase } from '../../dev/database.js';
 import { jobsSettled } from '../../dev/jobs.js';
 import { createDevServer } from '../../dev/server.js';
 import { createLog } from '../../server/src/core/log.js';
 import { createClient, ok } from './client.js';
 import { createPeople } from './people.js';
+import { scratchDatabaseUrl } from './scratch.js';
 
 /** A listening server on a scratch database, with the stand-ins and people to use it. */
 export const startTestServer = async (settings = {}) => {
-  const databaseUrl = siblingUrl(devDatabaseUrl(), `pakka_test_${randomUUID().slice(0, 8)}`);
+  const databaseUrl = scratchDatabaseUrl();
   const mediaDir = await mkdtemp(join(tmpdir(), 'pakka-media-'));
   const nodes = [];
 

@@ -33,6 +33,12 @@ export const lockUser = (db, id) =>
 export const updateUser = (db, id, changes) =>
   db.rows(sql`update users set ${assignments(changes)} where id = ${id}`);
 
+export const setModerator = (db, phone, isModerator) =>
+  db.row(sql`update users set is_moderator = ${isModerator} where phone = ${phone} returning name`);
+
+export const listModerators = (db) =>
+  db.rows(sql`select phone, name from users where is_moderator order by name`);
+
 export const findProfile = (db, id) =>
   db.row(sql`
     select u.*, u.terms_accepted_at is not null as accepted_terms,

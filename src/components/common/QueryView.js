@@ -12,7 +12,7 @@ const QueryView = ({ query, skeleton = <Skeleton />, children }) => {
         icon="eye-off-outline"
         tone="neutral"
         title="This is no longer available"
-        message="It may have been paused, sold or removed."
+        message="It may have been taken down, or is no longer shared with you."
       />
     );
   }
