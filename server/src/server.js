@@ -45,6 +45,8 @@ export const createServer = async ({ settings, gateways, clock, log }) => {
   api.addHook('preClose', async () => {
     // Closing the transport, not the socket, makes apps reconnect by themselves.
     parts.live.io.engine.close();
+    // Or a connection whose request is in hand would be kept open long after its answer.
+    api.server.keepAliveTimeout = 1;
   });
 
   let worker;

@@ -5,11 +5,8 @@ const address = (what) => z.url({ protocol: /^https?$/, error: `must be ${what}`
 const text = z.string().optional();
 
 const WEAK = 'must be 32 or more random characters, such as `openssl rand -base64 32` prints';
-// Placeholders and phrases repeat themselves or have no digit, as random text all but never does.
 const looksRandom = (secret) =>
-  new Set(secret).size >= 10 &&
-  /[\d+/=]/.test(secret) &&
-  !/(.{6}).*\1|change.?me|secret|password/i.test(secret);
+  new Set(secret).size >= 10 && !/(.{8}).*\1|change.?me/i.test(secret);
 
 const databaseAddress = z.url({
   protocol: /^postgres(ql)?$/,

@@ -25,6 +25,11 @@ test('thousands and lakhs are read exactly', () => {
   assert.deepEqual(typed.map(parseAmount), [25000, 12500, 110000, 200000, 115000, 300000]);
 });
 
+test('a monthly figure, a crore and a nukta are read too', () => {
+  const typed = ['25000 pm', '₹25k/month', '25,000/- per month', '1 crore', '25 हज़ार', '5s'];
+  assert.deepEqual(typed.map(parseAmount), [25000, 25000, 25000, 1e7, 25000, null]);
+});
+
 test('an unclear amount is refused, never guessed', () => {
   for (const typed of ['', '25,00', '25.000', '25.5', '-5', '1e3', '20-25k', '5 constructor']) {
     assert.equal(parseAmount(typed), null, typed);
