@@ -37,21 +37,22 @@ export const useCase = (id) =>
     ...WATCHED,
   });
 
-/** Which case is open, and the ways to leave it. `lastOutcome` words the latest decision. */
-export const useCaseWalk = (kind) => {
+/** Which kind and case are open, and the ways to leave it. `lastOutcome` words the latest decision. */
+export const useCaseWalk = () => {
   const refresh = useRefresh();
-  const [caseId, open] = useState(null);
+  const [place, setPlace] = useState({ kind: null, caseId: null });
+  const { kind, caseId } = place;
   const [lastOutcome, setLastOutcome] = useState(null);
 
   const move = useMutation({
-    mutationFn: (afterId) => deskApi.claimNext({ kind, afterId }),
-    // A case picked by hand meanwhile stays open.
-    onSuccess: (next, afterId) => open((current) => (current === afterId ? next.caseId : current)),
+    mutationFn: (from) => deskApi.claimNext({ kind: from.kind, afterId: from.caseId }),
+    // A case or kind picked by hand meanwhile stays open.
+    onSuccess: (next, from) => setPlace((now) => (now === from ? { ...from, ...next } : now)),
     onError: () => refresh('case'),
   });
 
   const next = async () => {
-    await move.mutateAsync(caseId).catch(toast.failed);
+    await move.mutateAsync(place).catch(toast.failed);
     refresh('queue');
   };
 
@@ -66,7 +67,16 @@ export const useCaseWalk = (kind) => {
     await next();
   };
 
-  return { caseId, open, next, decide, lastOutcome, isMoving: move.isPending };
+  return {
+    kind,
+    caseId,
+    chooseKind: (chosen) => chosen !== kind && setPlace({ kind: chosen, caseId: null }),
+    open: (id) => id !== caseId && setPlace({ kind, caseId: id }),
+    next,
+    decide,
+    lastOutcome,
+    isMoving: move.isPending,
+  };
 };
 
 /** A private picture, fetched when it is shown and at no other time. */

@@ -145,6 +145,13 @@ test('a moderator is steered past a colleague, and moves on when beaten to a cas
     'Bala Menon',
     'Bala Menon',
   ]);
+
+  await press(page, 'n');
+  await reach(page, 'Dev Patil', 'Approve');
+  await tap(page, 'Their audit log');
+  await see(page, 'Document viewed · Dev Patil');
+  await tap(page, 'Queue', 'tab');
+  await reach(page, 'Dev Patil', 'Approve');
 });
 
 test('on a phone, a moderator suspends, restores, runs an ad and reads the log', async ({

@@ -1,11 +1,12 @@
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { AUDIT_ACTIONS } from '../../../rules/audit';
 import { useAuditLog } from '../../hooks/desk';
 import { useShowSection } from '../../hooks/deskControls';
 import Card from '../common/Card';
 import Chip from '../common/Chip';
+import ChipBar from '../common/ChipBar';
 import PagedList from '../common/PagedList';
-import Row from '../common/Row';
 import AuditEntry from './AuditEntry';
 import ReadingColumn from './ReadingColumn';
 
@@ -21,25 +22,29 @@ const AuditPane = ({ personId }) => {
   const log = useAuditLog({ action, subjectId: personId });
 
   const filters = (
-    <Row wrap>
-      {[[null, 'All'], ...Object.entries(AUDIT_ACTIONS)].map(([value, label]) => (
-        <Chip
-          key={label}
-          role="radio"
-          label={label}
-          selected={value === action}
-          onPress={() => setAction(value)}
-        />
-      ))}
+    <>
+      {' '}
       {personId && (
         <Chip
           icon="close"
           label={`Only ${log.data?.[0]?.subjectName ?? 'one person'}`}
           selected
+          style={styles.person}
           onPress={() => show('audit')}
         />
       )}
-    </Row>
+      <ChipBar>
+        {[[null, 'All'], ...Object.entries(AUDIT_ACTIONS)].map(([value, label]) => (
+          <Chip
+            key={label}
+            role="radio"
+            label={label}
+            selected={value === action}
+            onPress={() => setAction(value)}
+          />
+        ))}
+      </ChipBar>
+    </>
   );
 
   return (
@@ -57,5 +62,9 @@ const AuditPane = ({ personId }) => {
     </ReadingColumn>
   );
 };
+
+const styles = StyleSheet.create({
+  person: { alignSelf: 'flex-start' },
+});
 
 export default AuditPane;

@@ -24,6 +24,9 @@ const whyNotMine = ({ data, error }) => {
   return data && data.status !== 'open' && whyClosed(data);
 };
 
+// With the focus inside it, the arrow keys scroll the case, and a screen reader names it.
+const takeFocus = (node) => node?.focus();
+
 const OpenCase = ({ theCase, ...actions }) => {
   const { title, openedAt, heldBy, reasons, details, flags, subjectId } = theCase;
   const { name, icon, tone, subject, Evidence } = caseTypeOf(theCase);
@@ -42,7 +45,7 @@ const OpenCase = ({ theCase, ...actions }) => {
     <Row gap={0} align="stretch" style={styles.fill}>
       <Stack gap={0} grow>
         <Scroller style={styles.body}>
-          <Stack gap={6}>
+          <Stack ref={takeFocus} tabIndex={-1} gap={6} style={styles.heading}>
             <Row wrap>
               <Pill label={name} icon={icon} tone={tone} />
               <Text variant="meta">Opened {timeAgo(openedAt)}</Text>
@@ -110,6 +113,7 @@ const CasePane = ({ id, onDecide, onNext }) => {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   body: { gap: 14 },
+  heading: { outlineStyle: 'none' },
   aside: { borderLeftColor: colors.border, borderLeftWidth: 1, width: 330 },
   centred: { alignItems: 'center' },
 });

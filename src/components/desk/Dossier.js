@@ -14,6 +14,7 @@ import Row from '../common/Row';
 import Skeleton from '../common/Skeleton';
 import Stack from '../common/Stack';
 import Text from '../common/Text';
+import Avatar from '../people/Avatar';
 import AuditEntry from './AuditEntry';
 import StandingButton from './StandingButton';
 
@@ -25,13 +26,16 @@ const Identity = ({ person }) => {
 
   return (
     <Card>
-      <Stack gap={0}>
-        <Text variant="heading">{name ?? 'No name yet'}</Text>
-        <Text variant="meta">
-          {[phone && formatPhone(phone), city].filter(Boolean).join(' · ')}
-        </Text>
-        <Text variant="meta">Joined {timeAgo(createdAt)}</Text>
-      </Stack>
+      <Row gap={10}>
+        <Avatar person={person} />
+        <Stack gap={0} grow>
+          <Text variant="heading">{name ?? 'No name yet'}</Text>
+          <Text variant="meta">
+            {[phone && formatPhone(phone), city].filter(Boolean).join(' · ')}
+          </Text>
+          <Text variant="meta">Joined {timeAgo(createdAt)}</Text>
+        </Stack>
+      </Row>
       <Row wrap>
         {badge ? (
           <Pill tone="verified" icon="check-decagram" label={BADGES[badge.level]} />

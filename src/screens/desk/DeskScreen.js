@@ -5,6 +5,7 @@ import AdsPane from '../../components/desk/AdsPane';
 import AuditPane from '../../components/desk/AuditPane';
 import PeoplePane from '../../components/desk/PeoplePane';
 import QueuePane from '../../components/desk/QueuePane';
+import { useCaseWalk } from '../../hooks/desk';
 import { useDeskColumns, useShowSection } from '../../hooks/deskControls';
 import { space } from '../../theme';
 
@@ -14,6 +15,8 @@ const PANES = { queue: QueuePane, people: PeoplePane, audit: AuditPane, ads: Ads
 const DeskScreen = ({ title, section: asked, personId }) => {
   const isWide = useDeskColumns() > 1;
   const show = useShowSection();
+  // Held here, so that a look at a person or the log does not lose the open case.
+  const walk = useCaseWalk();
   const section = Object.hasOwn(PANES, asked) ? asked : 'queue';
   const Pane = PANES[section];
 
@@ -26,7 +29,7 @@ const DeskScreen = ({ title, section: asked, personId }) => {
   return (
     <Screen title={title} actions={isWide && sections} wide>
       {!isWide && sections}
-      <Pane personId={personId} />
+      <Pane personId={personId} walk={walk} />
     </Screen>
   );
 };

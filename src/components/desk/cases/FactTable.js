@@ -5,7 +5,7 @@ import Text from '../../common/Text';
 
 /** `facts` maps each label to its value. One without a value is left out. */
 const FactTable = ({ facts }) => (
-  <Row wrap align="flex-start" style={styles.table}>
+  <Row wrap align="flex-start" gap={10}>
     {Object.entries(facts)
       .filter(([, value]) => value)
       .map(([label, value]) => (
@@ -18,8 +18,7 @@ const FactTable = ({ facts }) => (
 );
 
 const styles = StyleSheet.create({
-  table: { columnGap: 28, rowGap: 10 },
-  fact: { flexShrink: 1, minWidth: 110 },
+  fact: { flexShrink: 1, minWidth: 120, paddingRight: 18 },
 });
 
 export default FactTable;
