@@ -1,1 +1,5 @@
-export const estimateScreens = [];
+import RentEstimatorScreen from './RentEstimatorScreen';
+
+export const estimateScreens = [
+  { name: 'RentEstimator', component: RentEstimatorScreen, path: 'rent-estimator' },
+];
