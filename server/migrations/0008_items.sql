@@ -1,5 +1,13 @@
 create extension if not exists btree_gin;
 
+-- One bit for each common good that is named among an item's words, where the seventh is "#7".
+create function goods_in(words text[]) returns bigint
+language sql immutable parallel safe
+return (
+  select coalesce(bit_or(1::bigint << substr(word, 2)::integer), 0)
+  from unnest(words) word where starts_with(word, '#')
+);
+
 create table items (
   id uuid primary key default gen_random_uuid(),
   owner_id uuid not null references users on delete cascade,
@@ -22,6 +30,7 @@ create table items (
   title text not null,
   -- What a search by words may match: see server/src/items/words.js.
   words text[] collate "C" not null,
+  goods bigint generated always as (goods_in(words)) stored,
   photos text[] not null check (cardinality(photos) between 1 and 10),
   description text not null,
   reject_reason text,
@@ -34,10 +43,10 @@ create table items (
 create index on items (owner_id, created_at, id);
 
 create index items_newest on items (cell, created_at, id)
-  include (category, condition, price, lat, lon, owner_id)
+  include (goods, category, condition, price, lat, lon, owner_id)
   where is_shown;
 create index items_by_price on items (cell, price, id)
-  include (category, condition, lat, lon, owner_id)
+  include (goods, created_at, category, condition, lat, lon, owner_id)
   where is_shown;
 create index items_by_word on items using gin (cell, words) with (fastupdate = off) where is_shown;
 create index items_newest_anywhere on items (created_at, id) where is_shown;

@@ -61,6 +61,22 @@ test('search by words, category, condition, price and distance', async () => {
   assert.deepEqual(await foundAt(place, { sort: 'price_desc' }), [sofa, fridge, chair]);
 });
 
+test('common and rare words page alike, nearby and countrywide', async () => {
+  const place = emptyPlace();
+  const body = await itemBody(ira, { ...place, title: 'Rosewood harmonium' });
+  const oldest = await ok(ira.post('/items', { ...body, description: 'From Miraj.' }));
+  await Promise.all(Array.from({ length: 8 }, () => ok(ira.post('/items', body))));
+  await server.jobsDone();
+
+  for (const where of [`geohash=${place.geohash}`, '']) {
+    assert.deepEqual(await idsIn(sam.get(`/items?q=miraj&${where}`)), [oldest.id]);
+    assert.deepEqual(await idsIn(sam.get(`/items?q=sitar&${where}`)), []);
+    const path = `/items?q=harmo&limit=8&${where}`;
+    const { nextCursor } = await ok(sam.get(path));
+    assert.deepEqual(await idsIn(sam.get(`${path}&cursor=${nextCursor}`)), [oldest.id]);
+  }
+});
+
 test('an edit is moderated again, and is then found by its new words only', async () => {
   const place = emptyPlace();
   const { id } = await postItem(server, ira, place);

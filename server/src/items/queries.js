@@ -1,11 +1,32 @@
-import { sql } from '../core/sql.js';
-import { soughtWords } from './words.js';
+import { allOf, sql } from '../core/sql.js';
 
-/** A search's filters as conditions on items `r`. */
-export const conditionsFor = ({ q, category, condition, priceMin, priceMax }) => [
+/** A search's filters, but for its words, as conditions on items `r`. */
+export const conditionsFor = ({ category, condition, priceMin, priceMax }) => [
   category && sql`r.category = ${category}`,
   condition && sql`r.condition = ${condition}`,
   priceMin != null && sql`r.price >= ${priceMin}`,
   priceMax != null && sql`r.price <= ${priceMax}`,
-  ...(q ? soughtWords(q) : []).map((anyOf) => sql`r.words && ${anyOf}`),
 ];
+
+/** Answered from the ordered indexes alone. */
+export const isEachGood = (goods) =>
+  allOf(...goods.map((good) => sql`r.goods & ${String(1n << BigInt(good))} <> 0`));
+
+// The next three mean the same, and each leaves PostgreSQL one way to find the items.
+
+export const hasWordsUnindexed = (words) =>
+  allOf(...words.map((anyOf) => sql`arrayoverlap(r.words, ${anyOf}::text[])`));
+
+export const hasWords = (words) =>
+  allOf(...words.map((anyOf) => sql`r.words && (select ${anyOf}::text[])`));
+
+export const isAmongAllWithWords = (words) =>
+  sql`r.id = any(array(select id from items r where is_shown and ${hasWords(words)}))`;
+
+/** The share of the country's newest items that have the words. */
+export const shareWithWords = async (db, words) => {
+  const { share } = await db.row(sql`
+    select avg((${hasWordsUnindexed(words)})::integer)::float8 as share
+    from (select words from items where is_shown order by created_at desc, id desc limit 200) r`);
+  return share;
+};

@@ -1,13 +1,34 @@
+import { DEFAULT_RADIUS_KM } from '../../../rules/publishing.js';
 import { createSearch } from '../publishing/search.js';
 import { createPublishing } from '../publishing/service.js';
 import { itemKind } from './kind.js';
-import { conditionsFor } from './queries.js';
+import * as queries from './queries.js';
+import { goodsAmong, soughtWords } from './words.js';
+
+// Words in more than this share of items fill a page sooner by going through the items in order
+// than by fetching every match from the index of words. The wider the search, the more matches.
+const commonShareFor = ({ geohash, radiusKm }) =>
+  geohash ? (0.15 * DEFAULT_RADIUS_KM) / Math.max(radiusKm, DEFAULT_RADIUS_KM) : 0.005;
 
 export const createItems = (parts) => {
   const search = createSearch(parts, itemKind);
 
   return {
     ...createPublishing(parts, itemKind),
-    search: (viewer, query) => search.run(viewer, conditionsFor(query), query),
+
+    search: async (viewer, { q, ...query }) => {
+      const conditions = queries.conditionsFor(query);
+      if (!q) return search.run(viewer, conditions, query);
+
+      const words = soughtWords(q);
+      const goods = query.geohash && goodsAmong(words);
+      if (goods) return search.run(viewer, [...conditions, queries.isEachGood(goods)], query);
+
+      if ((await queries.shareWithWords(parts.db, words)) > commonShareFor(query)) {
+        return search.run(viewer, [...conditions, queries.hasWordsUnindexed(words)], query);
+      }
+      const byIndex = query.geohash ? queries.hasWords : queries.isAmongAllWithWords;
+      return search.run(viewer, [...conditions, byIndex(words)], { ...query, q });
+    },
   };
 };

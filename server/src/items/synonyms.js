@@ -1,4 +1,7 @@
-/** Each line holds names, of one or two words, that people in India use for the same thing. */
+/**
+ * The common goods. Each line holds names, of one or two words, that people in India use for the
+ * same thing. Items store a line's number as one of 63 bits, so add lines only at the end.
+ */
 export const SYNONYMS = [
   'fridge, refrigerator, frige, fridg, फ्रिज, रेफ्रिजरेटर',
   'washing machine, washer, वॉशिंग मशीन',

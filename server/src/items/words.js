@@ -27,18 +27,17 @@ const wordsIn = (text) =>
 
 const { singular } = pluralize;
 
-// From each name, written as one word, to every name of the same thing.
-const NAMES = new Map(
-  SYNONYMS.flatMap((names) => {
-    const keys = names.map((name) => singular(wordsIn(name).join('')));
-    return keys.map((key) => [key, keys]);
-  }),
+// From each name of a common good, written as one word, to the tag that stands for them all.
+const TAGS = new Map(
+  SYNONYMS.flatMap((names, good) =>
+    names.map((name) => [singular(wordsIn(name).join('')), `#${good}`]),
+  ),
 );
 
 /** Makes one word of two that name one thing: "washing machine", "book shelf". */
 const withNamesJoined = (words) =>
   words.reduce((joined, word) => {
-    const isSecondHalf = joined.length > 0 && NAMES.has(singular(joined.at(-1) + word));
+    const isSecondHalf = joined.length > 0 && TAGS.has(singular(joined.at(-1) + word));
     joined.push(isSecondHalf ? joined.pop() + word : word);
     return joined;
   }, []);
@@ -54,13 +53,14 @@ const prefixesOf = ([...letters]) =>
 export const indexedWords = ({ title, category, description }) => {
   const words = wordsIn(`${title} ${CATEGORIES[category]} ${description}`);
   const whole = [...new Set([...words, ...withNamesJoined(words)])].map(singular);
-  return [...new Set([...whole, ...wordsIn(title).flatMap(prefixesOf)])];
+  const tagged = whole.map((word) => TAGS.get(word) ?? word);
+  return [...new Set([...tagged, ...wordsIn(title).flatMap(prefixesOf)])];
 };
 
-const namesBegunBy = (letters) =>
+const goodsBegunBy = (letters) =>
   letters.length < MIN_PREFIX_OF_NAME
     ? []
-    : [...NAMES].flatMap(([name, names]) => (name.startsWith(letters) ? names : []));
+    : [...TAGS].flatMap(([name, tag]) => (name.startsWith(letters) ? tag : []));
 
 // The first half of a name is a word of its own: "water" does not ask for a geyser.
 const FIRST_HALVES = new Set(
@@ -70,14 +70,11 @@ const FIRST_HALVES = new Set(
 );
 
 // A thing's full name is no prefix: "table" does not ask for a tablet.
-const matchesFor = (word) =>
-  NAMES.get(singular(word)) ?? [
-    ...new Set([
-      singular(word),
-      asPrefix(word),
-      ...(FIRST_HALVES.has(singular(word)) ? [] : namesBegunBy(word)),
-    ]),
-  ];
+const matchesFor = (word) => {
+  const whole = singular(word);
+  if (TAGS.has(whole)) return [TAGS.get(whole)];
+  return [whole, asPrefix(word), ...new Set(FIRST_HALVES.has(whole) ? [] : goodsBegunBy(word))];
+};
 
 /** For each word of a search, the stored words of which an item must have one. */
 export const soughtWords = (typed) => {
@@ -86,3 +83,9 @@ export const soughtWords = (typed) => {
   if (words.length > 1 && /^\p{L}$/u.test(words.at(-1))) words.pop();
   return words.length > 0 ? words.slice(0, MAX_SOUGHT_WORDS).map(matchesFor) : [[]];
 };
+
+/** The number of each common good sought, or null if anything else is sought too. */
+export const goodsAmong = (sought) =>
+  sought.every(([word]) => word?.startsWith('#'))
+    ? sought.map(([tag]) => Number(tag.slice(1)))
+    : null;

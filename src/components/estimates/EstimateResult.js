@@ -86,11 +86,12 @@ const EstimateResult = ({ estimate }) => {
         <Card tone="info">
           <Headline
             title="For a home like yours"
-            detail={`${details}, going by the nearest homes`}
+            detail={details}
             rent={tailored.median}
             variant="price"
           />
           <RangeBar range={tailored} />
+          <Text variant="meta">From the nearest homes, adjusted to match yours.</Text>
         </Card>
       )}
       <Card>

@@ -5,12 +5,14 @@ import Row from '../common/Row';
 import Stack from '../common/Stack';
 import Text from '../common/Text';
 
-const KNOB = 22;
+// The median stands in the middle, and the band's longer side reaches this share of the track.
+const REACH = 0.38;
 
-/** A band of rents from `low` to `high`, with a knob at the `median`. */
+/** A band of rents from `low` to `high`, with a mark at the `median`. */
 const RangeBar = ({ range: { low, median, high } }) => {
   const figures = Object.entries({ Low: low, Median: median, High: high });
-  const share = high > low ? (median - low) / (high - low) : 0.5;
+  const longer = Math.max(median - low, high - median, 1);
+  const inset = (side) => `${100 * (0.5 - (REACH * side) / longer)}%`;
 
   return (
     <Stack
@@ -20,9 +22,8 @@ const RangeBar = ({ range: { low, median, high } }) => {
       aria-label={figures.map(([name, rent]) => `${name} ${formatRupees(rent)}`).join(', ')}
     >
       <View style={styles.track}>
-        <View style={styles.band}>
-          <View style={[styles.knob, { left: `${share * 100}%` }]} />
-        </View>
+        <View style={[styles.band, { left: inset(median - low), right: inset(high - median) }]} />
+        <View style={styles.mark} />
       </View>
       <Row gap={0} align="flex-start">
         {figures.map(([name, rent]) => (
@@ -45,25 +46,24 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     backgroundColor: colors.border,
     borderRadius: radius.pill,
+    height: 14,
+    justifyContent: 'center',
     marginTop: 8,
   },
-  // Its ends stand over the middles of the outer figures.
   band: {
     backgroundColor: colors.brand,
     borderRadius: radius.pill,
-    height: 10,
-    justifyContent: 'center',
-    width: '67%',
-  },
-  knob: {
-    backgroundColor: colors.white,
-    borderColor: colors.action,
-    borderRadius: radius.pill,
-    borderWidth: 5,
-    height: KNOB,
-    marginLeft: -KNOB / 2,
+    bottom: 0,
     position: 'absolute',
-    width: KNOB,
+    top: 0,
+  },
+  mark: {
+    backgroundColor: colors.ink,
+    borderColor: colors.white,
+    borderRadius: radius.pill,
+    borderWidth: 2,
+    height: 30,
+    width: 8,
   },
 });
 
