@@ -1,6 +1,9 @@
-import { distanceKm, KM_PER_DEGREE, kmPerDegreeOfLongitude } from '../../../rules/geo.js';
-
-const STEPS_PER_DEGREE = 200;
+import {
+  distanceKm,
+  KM_PER_DEGREE,
+  kmPerDegreeOfLongitude,
+  STEPS_PER_DEGREE,
+} from '../../../rules/geo.js';
 
 const stepsAround = (degrees, span) => {
   const first = Math.floor((degrees - span) * STEPS_PER_DEGREE);
