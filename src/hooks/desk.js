@@ -1,5 +1,5 @@
-import { useIsFetching, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
-import { useState } from 'react';
+import { notifyManager, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useState, useSyncExternalStore } from 'react';
 import { CLAIM_LIFETIME } from '../../rules/moderation';
 import { deskApi } from '../services/desk';
 import { mediaApi } from '../services/media';
@@ -88,7 +88,14 @@ export const useDocument = (url) =>
     gcTime: 0,
   });
 
-export const useAreDocumentsLoading = () => useIsFetching({ queryKey: [DOCUMENT] }) > 0;
+/** Whether a document on screen is still loading, or has failed to. */
+export const useIsDocumentMissing = () => {
+  const cache = useQueryClient().getQueryCache();
+  return useSyncExternalStore(
+    (onChange) => cache.subscribe(notifyManager.batchCalls(onChange)),
+    () => cache.findAll({ queryKey: [DOCUMENT], type: 'active' }).some(({ state }) => !state.data),
+  );
+};
 
 export const useDossier = (id) =>
   useQuery({ queryKey: [DESK, 'person', id], queryFn: () => deskApi.dossier(id), ...UNKEPT });

@@ -146,7 +146,14 @@ test('a moderator is steered past a colleague, and moves on when beaten to a cas
     'Bala Menon',
   ]);
 
+  const { details } = await ok(meera.get(`/moderation/cases/${items[3].id}`));
+  await page.route(server.url + details.selfiePath, (route) => route.fulfill({ status: 429 }), {
+    times: 1,
+  });
   await press(page, 'n');
+  await see(page, "Couldn't load this");
+  await expect(page.getByRole('button', { name: 'Approve' })).toBeDisabled();
+  await tap(page, 'Retry');
   await reach(page, 'Dev Patil', 'Approve');
   await tap(page, 'Their audit log');
   await see(page, 'Document viewed · Dev Patil');

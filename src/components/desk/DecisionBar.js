@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { decisionInput } from '../../../rules/moderation';
-import { useAreDocumentsLoading } from '../../hooks/desk';
+import { useIsDocumentMissing } from '../../hooks/desk';
 import { colors, space } from '../../theme';
 import { toast } from '../../utils/toast';
 import Row from '../common/Row';
@@ -16,7 +16,7 @@ const DecisionBar = ({ theCase, onDecide, onNext }) => {
   const type = caseTypeOf(theCase);
   const [explaining, setExplaining] = useState(null);
   // A second press of the key must not approve the next case before its documents show.
-  const isUnseen = useAreDocumentsLoading();
+  const isUnseen = useIsDocumentMissing();
 
   const send = (verdict) =>
     onDecide(verdict, `${type[verdict.decision].outcome}: ${theCase.title ?? type.name}`);
