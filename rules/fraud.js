@@ -31,6 +31,11 @@ export const DISPUTE_STATUSES = {
   removed: 'Entry removed',
 };
 
+export const NO_MATCH =
+  'This does not mean that they can be trusted. Fraudsters change numbers often, and a report shows only after review.';
+export const NAMESAKES =
+  'Many people share a name. Compare the phone number or UPI ID before you judge anyone.';
+
 /** The phones and the UPI ID that a report names. The first is what its entry is filed under. */
 export const identifiersOf = ({ phone, upiId }) => [
   ...new Set([phone, upiId && phoneOfUpiId(upiId), upiId].filter(Boolean)),

@@ -1,5 +1,12 @@
 import * as z from 'zod';
-import { identifiersOf, maskPhone, maskUpiId, readSearch } from '../../../rules/fraud.js';
+import {
+  identifiersOf,
+  maskPhone,
+  maskUpiId,
+  NAMESAKES,
+  NO_MATCH,
+  readSearch,
+} from '../../../rules/fraud.js';
 import { readCursor, toPage } from '../core/paging.js';
 import { keyRangesFor } from './names.js';
 import * as queries from './queries.js';
@@ -8,11 +15,6 @@ import * as queries from './queries.js';
 const MAX_NAME_MATCHES = 60;
 const MAX_SUMMARIES = 10;
 const offsetCursor = z.tuple([z.int().min(0)]);
-
-const NO_MATCH =
-  'This does not mean that they can be trusted. Fraudsters change numbers often, and a report shows only after review.';
-const NAMESAKES =
-  'Many people share a name. Compare the phone number or UPI ID before you judge anyone.';
 
 const distinct = (list) => [...new Set(list.filter(Boolean))];
 
