@@ -14,12 +14,17 @@ const PAYING_FIRST = [
         (inClause(5, 'before', VISIT) || inClause(2, VISIT, 'beforeThat')))),
   // "First token, then visit", "deposit first, viewing afterwards"
   ({ near, inOrder, inClause }) =>
-    near(2, 'first', 'demand advance') &&
-    (inOrder(6, 'demand advance', 'then', VISIT) || inOrder(4, 'demand advance', VISIT, 'then')) &&
+    near(2, 'first', 'demand advance money') &&
+    (inOrder(6, 'demand advance money', 'then', VISIT) ||
+      inOrder(4, 'demand advance', VISIT, 'then')) &&
     !inClause(2, 'first', 'see') &&
     !inClause(1, 'see', 'first'),
+  // "Pay first, visit later"
+  ({ inOrder }) =>
+    inOrder(2, 'demand advance', 'first', VISIT, 'then') && !inOrder(4, 'then', PAYMENT),
   // "Advance bhejo tabhi address milega"
-  ({ has, inOrder }) => has('advance') && inOrder(3, 'demand', 'then', VISIT) && !has('seen'),
+  ({ has, inOrder }) =>
+    has('advance sum') && inOrder(6, 'demand', 'then', 'see address') && !has('seen'),
   // "I will show it only after the token"
   ({ has, inOrder, inClause }) =>
     inOrder(5, VISIT, 'after', PAYMENT) && inClause(4, 'after', PAYMENT) && !has('offer'),
@@ -60,6 +65,9 @@ export const visitIsRefused = ({ has, inClause }) => has(NO_VISIT) || inClause(2
 /** "Pay now, see it on Sunday", "to see it, pay", "dekhna hai to bhejo". */
 export const visitFollowsDemand = ({ has, near, inOrder, inClause }) =>
   (inOrder(16, 'demand', 'see') &&
-    (has('then first hold rivals refund') || near(6, 'demand', 'urgent'))) ||
+    (has('then first hold rivals refund refundable') || near(6, 'demand', 'urgent'))) ||
   (inClause(3, 'inOrderTo', 'see address') && near(7, 'see address', 'demand') && has('see')) ||
-  inOrder(6, 'see', 'forThat', 'demand');
+  inOrder(6, 'see', 'forThat', 'demand') ||
+  inClause(3, 'demand', 'advance', 'see') ||
+  inClause(2, 'see', 'sum', 'need') ||
+  inClause(4, 'see', 'inOrderTo', 'demand', 'sum');

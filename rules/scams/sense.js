@@ -57,7 +57,9 @@ const paymentIn = (terms, at, isOwn) => {
   const namesRent = anyMeans(beside, ['rent']) && !anyMeans([terms[at], ...beside], ['advance']);
   const isPayment = means(terms[at], ['pay']) || namesMoney || namesRent;
   if (!isPayment || anyMeans(beside, ['dues'])) return [];
-  if (isOwn) return ['offer'];
+  // "Send me the deposit details"
+  if (!means(terms[at], ['pay']) && anyMeans(around(terms, at, 0, 7), ['details'])) return [];
+  if (isOwn) return [namesRent ? 'rentOffer' : 'offer'];
   return [namesRent ? 'rentDemand' : 'demand'];
 };
 

@@ -51,7 +51,7 @@ test('a pasted message gets a verdict, which goes when the text changes', async 
   await checkScreen(page, 'fraud-verdict');
 
   await fill(page, { 'Their message': 'Come and see it first. Never share your OTP.' });
-  await seeNo(page, 'Known fraudster');
+  await seeNo(page, 'is in the fraud register');
   await tap(page, 'Check it');
   await see(page, 'No known trick found');
 });

@@ -1,12 +1,15 @@
 const asksToAuthorise = ({ has, near, inOrder }) =>
-  (has('scan') && !near(3, 'scan', 'paperwork') && !has('mine')) ||
-  has('pin pressPay') ||
+  (has('scan') && !near(3, 'scan', 'paperwork')) ||
+  near(5, 'pin', 'enter need') ||
+  has('pressPay') ||
   (has('approve', 'request', 'money sum advance refund') && !has('doorstep')) ||
   // "Send me your QR" is how someone honest pays.
   (inOrder(5, 'qr', 'receive credit') && !near(3, 'qr', 'send tell you'));
 
-const promisesMoney = ({ has, near }) =>
+const promisesMoney = ({ has, near, inOrder }) =>
   has('credit refund') ||
+  (has('offer rentOffer') && !has('demand')) ||
+  inOrder(4, 'arrived', 'money sum advance', 'scan pin') ||
   near(5, 'receive', 'money sum advance price rent') ||
   has('receive not-money', 'pressPay') ||
   has('receive', 'pin') ||
@@ -19,10 +22,7 @@ export const payToReceive = {
   isIn: (message) => {
     const { inOrder } = message;
     return (
-      (asksToAuthorise(message) &&
-        (promisesMoney(message) ||
-          inOrder(12, 'offer', 'scan pin') ||
-          inOrder(4, 'arrived', 'money sum advance', 'scan pin'))) ||
+      (asksToAuthorise(message) && promisesMoney(message)) ||
       (inOrder(2, 'inOrderTo', 'receive', 'money refund') && inOrder(6, 'receive', 'demand')) ||
       inOrder(4, 'link', 'inOrderTo', 'receive', 'money sum advance refund')
     );
@@ -44,6 +44,7 @@ export const codeRequest = {
     'Asks for an OTP, PIN or card details. Whoever has them can empty your account or take it over. Nobody honest asks, not even Pakka.',
   isIn: (message) => {
     const { has, near, inOrder } = message;
+    if (inOrder(2, 'until', 'secret') && has('not-send not-pay')) return true;
     if (!speaksOfSecret(message) || has('doorstep mine not-receive not-arrived not-need'))
       return false;
     if (near(8, ASKING, SECRET) || inOrder(12, SECRET, 'tell') || inOrder(6, SECRET, ASKING))

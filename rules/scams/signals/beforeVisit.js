@@ -6,12 +6,14 @@ import {
 } from '../order.js';
 
 const chargesForEntry = ({ has, near, inClause }) =>
-  has('pass', 'demand fee refund money') ||
+  has('pass', 'demand fee refund refundable money') ||
   near(6, 'pass', 'sum') ||
   near(4, 'see entry', 'fee') ||
   inClause(4, 'fee', 'inOrderTo', 'see') ||
   has('entry', 'demand') ||
-  (near(3, 'signUp', 'fee sum demand') && has('demand see address refund') && !has('formality'));
+  (near(3, 'signUp', 'fee sum demand') &&
+    has('demand see address refundable') &&
+    !has('formality'));
 
 export const visitFee = {
   code: 'visit_fee',
@@ -25,14 +27,16 @@ export const visitFee = {
     if (chargesForEntry(message)) return true;
     if (has('advance hold') || visitComesFirst(message)) return false;
     return (
-      (has('demand') && (visitWaitsForPayment(message) || visitFollowsDemand(message))) ||
-      (has('refund', 'sum') && (inClause(3, 'inOrderTo', 'see') || inClause(2, 'see', 'forThat')))
+      ((has('demand') || has('money', 'you first')) && visitWaitsForPayment(message)) ||
+      (has('demand') && !has('rentDemand') && visitFollowsDemand(message)) ||
+      (has('refundable', 'sum') &&
+        (inClause(3, 'inOrderTo', 'see') || inClause(2, 'see', 'forThat')))
     );
   },
 };
 
 const isRushed = ({ has, inClause }) =>
-  has('rivals', 'advance sum money') ||
+  has('rivals', 'advance sum money', 'advance hold urgent threat') ||
   has('threat', 'advance', 'urgent') ||
   ((has('hold', 'urgent', 'advance sum') || inClause(3, 'advance', 'inOrderTo', 'hold')) &&
     !has('formality tell'));
@@ -43,7 +47,8 @@ export const advanceUnseen = {
     'Asks for a token or advance before you have seen the place. The home may not exist, or not be theirs. Visit first, and pay after.',
   isIn: (message) => {
     const { has, near, inClause } = message;
-    if (!has('advance not-advance hold rivals rentDemand') || has('tradesman')) return false;
+    if (!has('advance not-advance hold rivals rentDemand not-see') || has('tradesman'))
+      return false;
     if (has('advance not-advance hold rentDemand') && visitWaitsForPayment(message)) return true;
     if (visitComesFirst(message)) return false;
 
@@ -53,6 +58,10 @@ export const advanceUnseen = {
         !has('offer'));
     const putsVisitOff =
       visitIsRefused(message) || visitFollowsDemand(message) || inClause(3, 'see', 'after', 'hold');
-    return (asksForAdvance && putsVisitOff) || (has('demand') && isRushed(message));
+    return (
+      (asksForAdvance && putsVisitOff) ||
+      has('not-see', 'demand', 'sum') ||
+      ((has('demand') || (asksForAdvance && has('advance', 'urgent'))) && isRushed(message))
+    );
   },
 };

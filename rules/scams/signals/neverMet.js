@@ -33,7 +33,7 @@ export const postedOfficer = {
     const { has, near } = message;
     if (!has('forces') || near(4, 'forces', 'civilian') || visitComesFirst(message)) return false;
     if (visitWaitsForPayment(message)) return true;
-    if (visitIsRefused(message)) return has('demand rentDemand offer advance money');
+    if (visitIsRefused(message)) return has('demand rentDemand offer rentOffer advance money');
     if (has('see meet')) return false;
     return (
       has('demand') ||

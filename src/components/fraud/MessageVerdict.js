@@ -13,7 +13,7 @@ const VERDICTS = {
   danger: {
     tone: 'danger',
     icon: 'alert-octagon',
-    title: 'Known fraudster',
+    title: 'This names a known fraudster',
     advice: 'Stop replying, and keep the chat as evidence.',
   },
   caution: {

@@ -13,9 +13,7 @@ import NamedPerson from './NamedPerson';
 
 const datesOf = ({ firstConfirmedAt, lastConfirmedAt }) => {
   const [first, last] = [firstConfirmedAt, lastConfirmedAt].map(formatDate);
-  return first === last
-    ? `Confirmed by a moderator on ${first}`
-    : `First confirmed on ${first}, and last on ${last}`;
+  return first === last ? `Confirmed on ${first}` : `Confirmed ${first} to ${last}`;
 };
 
 const RegisterEntry = ({ entry }) => {

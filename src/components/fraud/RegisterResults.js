@@ -28,7 +28,7 @@ const RegisterResults = ({ asked: { by, value } }) => {
       empty={{
         icon: 'help-circle-outline',
         tone: 'neutral',
-        title: `No confirmed report on ${by === 'phone' ? formatPhone(value) : `“${value}”`}`,
+        title: `No confirmed report on\n${by === 'phone' ? formatPhone(value) : `“${value}”`}`,
         message: NO_MATCH,
         action: {
           title: 'Check their message',

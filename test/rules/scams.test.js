@@ -1,0 +1,99 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import fc from 'fast-check';
+import { scamSignalsIn } from '../../rules/scams/index.js';
+import { VOCABULARY } from '../../rules/scams/lexicon.js';
+import { HELD_OUT, TUNING } from '../support/scamMessages.js';
+
+const codesIn = (text) => scamSignalsIn(text).map(({ code }) => code);
+const check = (...args) => fc.assert(fc.property(...args), { seed: 7, numRuns: 300 });
+const tuningTexts = fc.constantFrom(...TUNING.map(({ text }) => text));
+
+// In English, Hinglish and Hindi, and then its honest twin.
+const TRICKS = {
+  visit_fee: [
+    'Pay 2000 for the gate pass',
+    'ghar dikhane ka charge 500 hai',
+    'गेट पास के लिए १५०० भेजें',
+    'There is no fee for the gate pass',
+  ],
+  advance_unseen: [
+    'Send the advnce before you visit',
+    'pehle token bhejo phir flat dikhaunga',
+    'देखने से पहले बयाना देना होगा',
+    'No token before you see it',
+  ],
+  absent_owner: [
+    'I am in London and will courier the keys',
+    'mai videsh me hu, chabi parcel kar dunga',
+    'मैं दुबई में हूँ, चाबी कूरियर से आएगी',
+    'I am in London, my brother will show you the flat',
+  ],
+  posted_officer: [
+    'I am an army officer, I will pay the advance now',
+    'fauji hu, 2000 bhej do',
+    'मैं सेना में हूँ, एडवांस भेज रहा हूँ',
+    'My father was in the army, I will pay the advance now',
+  ],
+  pay_to_receive: [
+    'Scan this to receive the money',
+    'pin dalo paisa aa jayega',
+    'पैसे पाने के लिए स्कैन करें',
+    'Never scan anything to receive money',
+  ],
+  code_request: ['Share your OTP', 'otp btao', 'ओटीपी बताइये', 'Never share your OTP'],
+};
+
+for (const [code, texts] of Object.entries(TRICKS)) {
+  test(`${code} is found in three languages, and not in its honest twin`, () => {
+    assert.deepEqual(texts.map(codesIn), [[code], [code], [code], []]);
+  });
+}
+
+test('a warning or a question about a trick is not the trick', () => {
+  assert.deepEqual(codesIn('Beware, they say scan this to receive the money'), []);
+  assert.deepEqual(codesIn('Do I have to pay for a gate pass?'), []);
+  assert.deepEqual(codesIn('This is not a scam, just pay for the gate pass'), ['visit_fee']);
+});
+
+const shareWarned = (messages, label) => {
+  const chosen = messages.filter((message) => message.label === label);
+  return chosen.filter(({ text }) => codesIn(text).length > 0).length / chosen.length;
+};
+
+test('the labelled messages fare no worse than they have', () => {
+  assert.ok(shareWarned(TUNING, 'scam') >= 0.95);
+  assert.ok(shareWarned(TUNING, 'honest') <= 0.005);
+  assert.ok(shareWarned(HELD_OUT, 'scam') >= 0.8);
+  assert.ok(shareWarned(HELD_OUT, 'honest') <= 0.045);
+});
+
+test('case, spacing, emoji and a greeting change nothing', () => {
+  check(tuningTexts, fc.constantFrom('  ', ' \u200b', '\u00a0', ' 🙏 '), (text, gap) => {
+    assert.deepEqual(
+      codesIn(`Hello ji.\n${text.toUpperCase().replaceAll(' ', gap)}`),
+      codesIn(text),
+    );
+  });
+});
+
+test('any jumble of the vocabulary gives each signal at most once', () => {
+  const words = fc.constantFrom(
+    ...Object.values(VOCABULARY)
+      .join(' ')
+      .split(/[\s_/]+/),
+  );
+  check(fc.array(fc.oneof(words, fc.string({ unit: 'binary' })), { size: 'medium' }), (jumble) => {
+    const codes = codesIn(jumble.join(' '));
+    assert.deepEqual(
+      codes,
+      Object.keys(TRICKS).filter((code) => codes.includes(code)),
+    );
+  });
+});
+
+test('a trick is found at the end of a very long, awkward text', () => {
+  for (const unit of ['a', '1,', 'not ', 'see ', '. ']) {
+    assert.deepEqual(codesIn(`${unit.repeat(30_000)}. Share your OTP`), ['code_request']);
+  }
+});
