@@ -1,3 +1,4 @@
+import { links } from '../../rules/links.js';
 import { postItem } from '../support/items.js';
 import { expect, test } from './support/fixtures.js';
 import { checkScreen } from './support/screens.js';
@@ -26,4 +27,10 @@ test('the bell counts news as it comes, and each row opens its subject', async (
   await expect(unreadRows).toHaveCount(0);
   await tap(page, 'Back');
   await expect(bell).toHaveAccessibleName('Notifications');
+
+  const invite = { title: 'You are invited', body: '', link: links.profile };
+  await server.db.transaction((tx) => server.parts.notifications.send(tx, ira.id, invite));
+  await tap(page, 'Notifications, 1 unread');
+  await tap(page, /You are invited/, 'link');
+  await expect(page.getByRole('tab', { name: 'Profile', selected: true })).toBeVisible();
 });

@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { indexedWords, soughtWords } from '../../server/src/items/words.js';
+import { SYNONYMS } from '../../server/src/items/synonyms.js';
+import { goodsAmong, indexedWords, soughtWords } from '../../server/src/items/words.js';
 
 const finds = (typed, title, description = '') => {
   const stored = indexedWords({ title, description, category: 'household' });
@@ -43,6 +44,13 @@ test('other things are not found', () => {
     ['???', 'Samsung fridge'],
   ]) {
     assert.ok(!finds(typed, title), `"${typed}" should not find "${title}"`);
+  }
+});
+
+test('each name stands for its own good, and the goods fit their 63 bits', () => {
+  assert.ok(SYNONYMS.length <= 63);
+  for (const [good, names] of SYNONYMS.entries()) {
+    for (const name of names) assert.deepEqual(goodsAmong(soughtWords(name)), [good], name);
   }
 });
 
