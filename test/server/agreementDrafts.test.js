@@ -30,7 +30,7 @@ test('a draft has the parties, amounts, dates, standard clauses and disclaimer',
   const phrases = [
     DISCLAIMER,
     "D'Souza &amp; Sons &lt;HUF&gt;</strong> (“the Licensor”)",
-    'राहुल देशपांडे</strong> (“the Licensee”)',
+    'सीमा पाटील</strong> (“the Licensee”)',
     '₹25,000</strong> (Rupees Twenty-Five Thousand only) a month',
     'deposit of <strong>₹1,50,000</strong> (Rupees One Lakh Fifty Thousand only)',
     '11 months</strong>, from <strong>15 January 2027</strong> to <strong>14 December 2027',

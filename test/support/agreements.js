@@ -2,7 +2,7 @@ import { extractText, getDocumentProxy } from 'unpdf';
 
 export const TERMS = {
   licensorName: "D'Souza & Sons <HUF>",
-  licenseeName: 'राहुल देशपांडे',
+  licenseeName: 'सीमा पाटील',
   address: 'Flat 4, Palm Court, Indiranagar, Bengaluru 560038',
   rent: '₹25,000',
   deposit: '1,50,000',
