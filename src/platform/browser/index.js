@@ -4,7 +4,9 @@ import { KeyboardAvoidingView, ScrollView, TextInput } from 'react-native';
 import { deskScreens } from '../../screens/desk';
 import { toast } from '../../utils/toast';
 import DateInput from './DateInput';
+import EditorFrame from './EditorFrame';
 import PhotoViewer from './PhotoViewer';
+import { shareFile } from './shareFile';
 import SheetFrame from './SheetFrame';
 import { tokenVault } from './tokenVault';
 
@@ -18,7 +20,9 @@ export const browserParts = {
   KeyboardAvoidingView,
   DateInput,
   PhotoViewer,
+  EditorFrame,
   tokenVault,
+  shareFile,
   staffScreens: deskScreens,
   fileForUpload: async (uri) => (await fetch(uri)).blob(),
   // A page cannot open the browser's settings.

@@ -2,9 +2,11 @@ import { BottomSheetModalProvider, BottomSheetTextInput } from '@gorhom/bottom-s
 import { Linking, Share } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import DateInput from './DateInput';
+import EditorFrame from './EditorFrame';
 import FormScrollView from './FormScrollView';
 import PhoneRoot from './PhoneRoot';
 import PhotoViewer from './PhotoViewer';
+import { shareFile } from './shareFile';
 import SheetFrame from './SheetFrame';
 import { tokenVault } from './tokenVault';
 
@@ -18,7 +20,9 @@ export const phoneParts = {
   KeyboardAvoidingView,
   DateInput,
   PhotoViewer,
+  EditorFrame,
   tokenVault,
+  shareFile,
   staffScreens: [],
   fileForUpload: async (uri) => ({ uri, name: 'photo.jpg', type: 'image/jpeg' }),
   openSettings: () => Linking.openSettings(),
