@@ -172,7 +172,7 @@ test('what one person queued neither shows nor sends once another signs in', asy
   await tap(page, 'Back');
   await tap(page, 'Profile', 'tab');
   await tap(page, 'Sign out');
-  await tap(page.getByRole('dialog'), 'Sign out');
+  await tap(page, 'Yes, sign out');
   await expect(field(page, 'Mobile number')).toBeVisible();
 
   await page.context().setOffline(false);
