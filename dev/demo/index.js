@@ -10,6 +10,10 @@ import { loadItems } from './items.js';
 import { loadListings } from './listings.js';
 import { FIRST_DEMO_PHONE, loadPeople } from './people.js';
 import { loadSafety } from './safety.js';
+import { loadShield } from './shield.js';
+import { loadVetting } from './vetting.js';
+import { loadPropertyChecks } from './propertyChecks.js';
+import { loadSearches } from './searches.js';
 import { createStage } from './stage.js';
 import { loadTenancy } from './tenancy.js';
 
@@ -25,6 +29,10 @@ const STEPS = [
   loadEstimates,
   loadAgreements,
   loadDesk,
+  loadShield,
+  loadVetting,
+  loadPropertyChecks,
+  loadSearches,
 ];
 
 /** Fills a database that has no demo people yet, through the server's own services. */

@@ -3,6 +3,7 @@ import { adsTopic } from './ads/index.js';
 import { agreementsTopic } from './agreements/index.js';
 import { areasTopic } from './areas/index.js';
 import { auditTopic } from './audit/index.js';
+import { availabilityTopic } from './availability/index.js';
 import { blocksTopic } from './blocks/index.js';
 import { chatTopic } from './chat/index.js';
 import { communityTopic } from './community/index.js';
@@ -17,10 +18,15 @@ import { maintenanceTopic } from './maintenance/index.js';
 import { mediaTopic } from './media/index.js';
 import { moderationTopic } from './moderation/index.js';
 import { notificationsTopic } from './notifications/index.js';
+import { privacyTopic } from './privacy/index.js';
 import { propertiesTopic } from './properties/index.js';
+import { propertyChecksTopic } from './propertyChecks/index.js';
 import { safetyTopic } from './safety/index.js';
 import { savedTopic } from './saved/index.js';
+import { searchesTopic } from './searches/index.js';
 import { sessionsTopic } from './sessions/index.js';
+import { shieldTopic } from './shield/index.js';
+import { vettingTopic } from './vetting/index.js';
 
 // Built in this order. Each is handed the services of those above it, under these names.
 const TOPICS = {
@@ -39,6 +45,7 @@ const TOPICS = {
   items: itemsTopic,
   ads: adsTopic,
   fraud: fraudTopic,
+  shield: shieldTopic,
   chat: chatTopic,
   safety: safetyTopic,
   community: communityTopic,
@@ -47,6 +54,11 @@ const TOPICS = {
   properties: propertiesTopic,
   maintenance: maintenanceTopic,
   desk: deskTopic,
+  vetting: vettingTopic,
+  propertyChecks: propertyChecksTopic,
+  searches: searchesTopic,
+  availability: availabilityTopic,
+  privacy: privacyTopic,
 };
 
 /**
@@ -56,8 +68,19 @@ const TOPICS = {
  * - `cases`: by kind, how a moderation case is shown and what its decision does
  * - `flaggable`: by target type, what reporting it does
  * - `onBlock`, `onSuspend`: what follows a block or a suspension, or its lifting
+ * - `onLive`, `onEdit`: what follows when a listing or an item goes live, or is edited
  */
-const CONTRIBUTIONS = ['tasks', 'schedule', 'events', 'cases', 'flaggable', 'onBlock', 'onSuspend'];
+const CONTRIBUTIONS = [
+  'tasks',
+  'schedule',
+  'events',
+  'cases',
+  'flaggable',
+  'onBlock',
+  'onSuspend',
+  'onLive',
+  'onEdit',
+];
 
 /** Gives `core` with every service added, and `handedIn`, which is complete once all are built. */
 export const assembleTopics = (core) => {

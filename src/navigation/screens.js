@@ -10,6 +10,9 @@ import { listingScreens } from '../screens/listings';
 import { maintenanceScreens } from '../screens/maintenance';
 import { notificationScreens } from '../screens/notifications';
 import { propertyScreens } from '../screens/properties';
+import { privacyScreens } from '../screens/privacy';
+import { propertyCheckScreens } from '../screens/propertyChecks';
+import { searchScreens } from '../screens/searches';
 import { safetyScreens } from '../screens/safety';
 import { savedScreens } from '../screens/saved';
 
@@ -27,6 +30,9 @@ export const SCREENS = [
   maintenanceScreens,
   notificationScreens,
   propertyScreens,
+  privacyScreens,
+  propertyCheckScreens,
+  searchScreens,
   safetyScreens,
   savedScreens,
 ].flat();

@@ -1,5 +1,6 @@
 import { conflict, forbidden, found } from '../core/errors.js';
 import { wholePage } from '../core/paging.js';
+import { tellTopics } from '../core/topics.js';
 import * as queries from './queries.js';
 
 const STANDING_CHANGES = {
@@ -40,9 +41,7 @@ export const createDesk = ({ db, clock, accounts, sessions, notifications, audit
           suspendedAt: isSuspended ? clock.now() : null,
           suspensionReason: isSuspended ? reason : null,
         });
-        for (const follow of Object.values(handedIn.onSuspend)) {
-          await follow(tx, { userId, isSuspended });
-        }
+        await tellTopics(handedIn.onSuspend, tx, { userId, isSuspended });
         await audit.record(tx, {
           actorId: moderator.id,
           action,

@@ -1,9 +1,11 @@
 import { links } from '../../../rules/links.js';
 import { IN_REVIEW } from '../../../rules/publishing.js';
 import { addJob } from '../core/jobs.js';
+import { tellTopics } from '../core/topics.js';
 
 /** The review that every version passes before it is shown: by the AI, and by a person if in doubt. */
-export const createReview = ({ db, clock, media, moderation, notifications }, kind, queries) => {
+export const createReview = (parts, kind, queries) => {
+  const { db, clock, media, moderation, notifications, handedIn } = parts;
   const { noun, rejectedStatus } = kind.lifecycle;
   const task = `review_${noun}`;
 
@@ -19,6 +21,7 @@ export const createReview = ({ db, clock, media, moderation, notifications }, ki
     });
     await media.setAudience(tx, record.id, 'public');
     await tellOwner(tx, live, { title: `Your ${noun} is live`, body: kind.titleOf(live), quiet });
+    await tellTopics(handedIn.onLive, tx, { noun, record: live });
   };
 
   const reject = async (tx, record, changes) => {

@@ -4,6 +4,7 @@ import { badgeCovers } from '../../../rules/kyc.js';
 import { COUNTED_STATUSES, IN_REVIEW, statusAfter } from '../../../rules/publishing.js';
 import { DAY, shifted } from '../../../rules/time.js';
 import { conflict, forbidden, found, notFound, validated } from '../core/errors.js';
+import { tellTopics } from '../core/topics.js';
 import { deletePriceChangesBefore, insertPriceChange, queriesFor } from './queries.js';
 import { createReview } from './review.js';
 
@@ -69,7 +70,9 @@ export const createPublishing = (parts, kind) => {
     });
     await cancel(tx, record);
     if (status === IN_REVIEW) await request(tx, changed);
-    return queries.find(tx, record.id);
+    const moved = await queries.find(tx, record.id);
+    if (status === 'active') await tellTopics(parts.handedIn.onLive, tx, { noun, record: moved });
+    return moved;
   };
 
   const edit = async (tx, owner, record, changes) => {
@@ -84,7 +87,8 @@ export const createPublishing = (parts, kind) => {
       const changedAt = clock.now();
       await insertPriceChange(tx, { recordId: record.id, oldPrice: record[priceField], changedAt });
     }
-    return edited;
+    await tellTopics(parts.handedIn.onEdit, tx, { noun, before: record, record: edited });
+    return queries.find(tx, record.id);
   };
 
   return {
