@@ -63,3 +63,11 @@ test("areas are found as they are typed, the user's city first", async () => {
     kharadi,
   );
 });
+
+test('replies and refusals alike carry the headers that protect a browser', async () => {
+  for (const url of ['/health', '/me', '/nowhere']) {
+    const { headers } = await server.api.inject(url);
+    assert.equal(headers['x-content-type-options'], 'nosniff');
+    assert.match(headers['content-security-policy'], /script-src 'self'/);
+  }
+});

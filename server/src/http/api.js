@@ -1,9 +1,9 @@
 import compress from '@fastify/compress';
 import cors from '@fastify/cors';
-import helmet from '@fastify/helmet';
 import swagger from '@fastify/swagger';
 import Fastify, { LogController } from 'fastify';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
+import helmet from 'helmet';
 import * as z from 'zod';
 import { asRefusal, notFound, validated } from '../core/errors.js';
 import { guardRoutes } from './access.js';
@@ -66,7 +66,8 @@ export const createApi = async (parts) => {
     return this.code(204).send();
   });
 
-  await api.register(helmet, {
+  // Built once. Fastify's plugin for it reads these settings anew on every request.
+  const addSafetyHeaders = helmet({
     crossOriginResourcePolicy: { policy: 'cross-origin' },
     contentSecurityPolicy: {
       directives: {
@@ -78,6 +79,9 @@ export const createApi = async (parts) => {
       },
     },
   });
+  api.addHook('onRequest', (request, reply, done) =>
+    addSafetyHeaders(request.raw, reply.raw, done),
+  );
   if (settings.corsOrigins) {
     await api.register(cors, {
       origin: settings.corsOrigins,

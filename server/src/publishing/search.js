@@ -101,7 +101,7 @@ export const createSearch = ({ db, clock }, { table: tableName, priceField, publ
 
     // Each record comes as JSON, which Node reads at a fraction of the cost of its many columns.
     const statement = sql`
-      select to_json(reply) as record, page.sort_key
+      select to_json(reply) as record, ${raw(byPrice ? 'page.sort_key' : 'null')} as paged_price
       from (select * from (${candidates()}) candidate ${top}) page
       join ${table} r on r.id = page.id
       join users u on u.id = r.owner_id,
@@ -116,7 +116,11 @@ export const createSearch = ({ db, clock }, { table: tableName, priceField, publ
       const { statement, startedAt } = plan(viewer, conditions, query);
       // Words have an index of their own, which knows no order.
       const rows = await (query.q ? db : db.inIndexOrder).rows(statement);
-      const page = toPage(rows, query.limit, (row) => [row.sortKey, row.record.id, startedAt]);
+      const page = toPage(rows, query.limit, ({ record, pagedPrice }) => [
+        pagedPrice ?? record.createdAt,
+        record.id,
+        startedAt,
+      ]);
       return { ...page, items: page.items.map(({ record }) => record) };
     },
   };
