@@ -171,3 +171,27 @@ test('a listing fills in the form, with nothing that is private to its owner', a
   }
   await checkScreen(page, 'new-agreement');
 });
+
+test('a first save whose reply is lost, then an edit and a second, leave one agreement', async ({
+  server,
+  openApp,
+}) => {
+  const asha = await server.signUp('Asha Rao');
+  const page = await openApp(
+    asha,
+    '/new-agreement?address=Kochi&licensorName=Asha&licenseeName=Ravi',
+  );
+  await fill(page, { 'Monthly rent': '9000', Deposit: '0' });
+  await tap(page, 'Generate');
+  const loseReply = (route) => route.fetch().then(() => route.abort());
+  await page.route('**/agreements', loseReply, { times: 1 });
+  await tap(page, 'Save');
+  await see(page, "Couldn't reach Pakka");
+
+  await editorOn(page).pressSequentially('Ours');
+  await expect(page.getByRole('button', { name: 'Undo' })).toBeEnabled();
+  await tap(page, 'Save');
+  await see(page, 'All changes saved');
+  const { items } = await ok(asha.get('/agreements'));
+  expect(items.map(({ body }) => missingFrom(body, ['Ours', 'Kochi', 'Ravi']))).toEqual([[]]);
+});

@@ -22,7 +22,9 @@ export const printPdf = async (blocks) => {
   if (blocks.some(({ lines }) => lines.flat().some(hasEndlessWord))) {
     throw cannotPrint(`over ${LONGEST_WORD} characters in a row with no space`);
   }
-  const { bytes, unprintable } = await printer.run(blocks);
+  const { bytes, unprintable } = await printer.run(blocks).catch((error) => {
+    throw error.code === 'ERR_WORKER_OUT_OF_MEMORY' ? cannotPrint('a text this long') : error;
+  });
   if (unprintable) throw cannotPrint(`“${unprintable.slice(0, 8).join(' ')}”`);
   return Buffer.from(bytes);
 };
