@@ -1,5 +1,6 @@
 import { Piscina } from 'piscina';
-import { invalid } from '../core/errors.js';
+import { SECOND } from '../../../rules/time.js';
+import { invalid, unavailable } from '../core/errors.js';
 
 // Setting type takes time and memory. A thread of its own holds up no request, loads pdfkit and
 // the fonts only when a PDF is asked for, and gives their memory back once none is waiting.
@@ -10,6 +11,9 @@ const printer = new Piscina({
   maxThreads: 1,
   resourceLimits: { maxOldGenerationSizeMb: 128, maxYoungGenerationSizeMb: 4 },
 });
+// Unheard, the death of a thread with no PDF in hand would end the process.
+printer.on('error', () => {});
+const PATIENCE = 20 * SECOND;
 
 // pdfkit's work on a word grows with the square of its length.
 const LONGEST_WORD = 400;
@@ -22,7 +26,9 @@ export const printPdf = async (blocks) => {
   if (blocks.some(({ lines }) => lines.flat().some(hasEndlessWord))) {
     throw cannotPrint(`over ${LONGEST_WORD} characters in a row with no space`);
   }
-  const { bytes, unprintable } = await printer.run(blocks).catch((error) => {
+  const signal = AbortSignal.timeout(PATIENCE);
+  const { bytes, unprintable } = await printer.run(blocks, { signal }).catch((error) => {
+    if (signal.aborted) throw unavailable('unavailable', 'The PDF took too long. Try again.');
     throw error.code === 'ERR_WORKER_OUT_OF_MEMORY' ? cannotPrint('a text this long') : error;
   });
   if (unprintable) throw cannotPrint(`“${unprintable.slice(0, 8).join(' ')}”`);
