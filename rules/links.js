@@ -3,6 +3,7 @@ export const links = {
   kyc: '/verification',
   profile: '/profile',
   listing: (id) => `/listing/${id}`,
+  propertyCheck: (listingId) => `/listing/${listingId}/verify`,
   item: (id) => `/item/${id}`,
   thread: (id) => `/chat/${id}`,
   post: (id) => `/post/${id}`,

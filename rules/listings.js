@@ -11,6 +11,7 @@ import {
   wholeNumber,
 } from './fields.js';
 import { habitsInput, habitsReply } from './habits.js';
+import { verifiedOnly } from './propertyChecks.js';
 import {
   creationDefaults,
   IN_REVIEW,
@@ -132,6 +133,7 @@ export const listingQuery = withOrderedRange(
     rentMax: rentBound,
     furnishing: optional(fields.furnishing),
     genderPref: fields.genderPref,
+    propertyVerified: verifiedOnly,
     sort: optional(choice(SORTS, 'Choose an order.')).transform((sort) => sort ?? 'newest'),
   }),
   'rentMin',
@@ -153,6 +155,7 @@ export const listingReply = publishedReply.extend({
   sharing: oneOf(SHARINGS).nullable(),
   meals: oneOf(MEALS).nullable(),
   habits: habitsReply,
+  propertyVerifiedOn: z.string().nullable(),
   status: oneOf(listingLifecycle.statuses),
 });
 

@@ -6,7 +6,15 @@ const isOfType = (types) =>
   types.length === 1 ? sql`r.type = ${types[0]}` : sql`r.type = any(${types})`;
 
 /** A search's filters as conditions on listings `r`. */
-export const conditionsFor = ({ kind, type, rentMin, rentMax, furnishing, genderPref }) => [
+export const conditionsFor = ({
+  kind,
+  type,
+  rentMin,
+  rentMax,
+  furnishing,
+  genderPref,
+  propertyVerified,
+}) => [
   kind && sql`r.kind = ${kind}`,
   type && isOfType(typesMatching(type)),
   rentMin != null && sql`r.rent >= ${rentMin}`,
@@ -15,4 +23,5 @@ export const conditionsFor = ({ kind, type, rentMin, rentMax, furnishing, gender
   genderPref &&
     genderPref !== 'any' &&
     sql`coalesce(r.gender_pref, 'any') in ('any', ${genderPref})`,
+  propertyVerified && sql`r.property_verified_on is not null`,
 ];

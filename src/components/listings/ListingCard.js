@@ -3,6 +3,7 @@ import { useMe } from '../../hooks/accounts';
 import { tones } from '../../theme';
 import Fact from '../common/Fact';
 import Row from '../common/Row';
+import VerifiedMark from '../propertyChecks/VerifiedMark';
 import PublishedCard from '../publishing/PublishedCard';
 import SaveButton from '../saved/SaveButton';
 import { factsOf } from './facts';
@@ -27,6 +28,7 @@ const ListingCard = ({ listing, area }) => {
           </Fact>
         ))}
       </Row>
+      <VerifiedMark listing={listing} />
       {!isMine && shared.length > 0 && (
         <Fact icon="check-circle" iconColor={tones.verified.text}>
           Like you: {shared.map(({ label }) => label.toLowerCase()).join(', ')}

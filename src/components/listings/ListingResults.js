@@ -8,6 +8,7 @@ import {
   typesFor,
 } from '../../../rules/listings';
 import Row from '../common/Row';
+import CheckField from '../form/CheckField';
 import ChoiceField from '../form/ChoiceField';
 import RupeeField from '../form/RupeeField';
 import SearchResults from '../publishing/SearchResults';
@@ -35,13 +36,23 @@ const Fields = ({ form, filters: { kind } }) => {
       {(isShared({ kind, type }) || genderPref) && (
         <ChoiceField form={form} name="genderPref" label="Open to" options={GENDERS} clearable />
       )}
+      {kind === 'rental' && (
+        <CheckField form={form} name="propertyVerified" label="Verified properties only" />
+      )}
     </>
   );
 };
 
 const FILTER_FORM = {
   schema: listingQuery,
-  blank: { type: null, rentMin: '', rentMax: '', furnishing: null, genderPref: null },
+  blank: {
+    type: null,
+    rentMin: '',
+    rentMax: '',
+    furnishing: null,
+    genderPref: null,
+    propertyVerified: false,
+  },
   Fields,
 };
 

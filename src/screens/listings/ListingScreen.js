@@ -10,6 +10,7 @@ import { factsOf } from '../../components/listings/facts';
 import HabitMatch from '../../components/listings/HabitMatch';
 import { listingView } from '../../components/listings/listingView';
 import MoveInCosts from '../../components/listings/MoveInCosts';
+import PropertyCheckCard from '../../components/propertyChecks/PropertyCheckCard';
 import OwnerCard from '../../components/publishing/OwnerCard';
 import PublishedDetail from '../../components/publishing/PublishedDetail';
 import AreaSafetyCard from '../../components/safety/AreaSafetyCard';
@@ -43,6 +44,7 @@ const ListingScreen = ({
             />
           )}
         </Row>
+        <PropertyCheckCard listing={listing} isMine={isMine} />
         {!isMine && <OwnerCard view={listingView} record={listing} />}
         {listing.description !== '' && (
           <Section title="About this home" gap={6}>

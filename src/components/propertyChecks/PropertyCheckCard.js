@@ -1,0 +1,5 @@
+import VerifiedMark from './VerifiedMark';
+
+const PropertyCheckCard = ({ listing }) => <VerifiedMark listing={listing} />;
+
+export default PropertyCheckCard;
