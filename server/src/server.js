@@ -1,9 +1,9 @@
 import { createAllowances } from './core/allowances.js';
-import { migrate, openDatabase, openPool } from './core/database.js';
+import { migrate, openDatabase } from './core/database.js';
 import { createIdempotency } from './core/idempotency.js';
-import { startWorker } from './core/jobs.js';
 import { createLive } from './core/live.js';
 import { createRates } from './core/rates.js';
+import { startWorker } from './core/worker.js';
 import { createAi } from './gateways/ai.js';
 import { createApi } from './http/api.js';
 import { serveSockets } from './http/sockets.js';
@@ -15,10 +15,9 @@ import { assembleTopics } from './topics.js';
  * the outside world: `gateways` (`sms`, `push`, `ai`), the `clock` and the `log`.
  */
 export const createServer = async ({ settings, gateways, clock, log }) => {
-  await migrate(settings.databaseUrl, log);
-  const db = openDatabase(settings.databaseUrl, log);
-  // The job queue and live events each hold a connection open, so they have a pool of their own.
-  const pool = openPool(settings.databaseUrl, log, { max: 6 });
+  const { databaseUrl } = settings;
+  await migrate(databaseUrl, log);
+  const db = openDatabase(databaseUrl, log);
 
   const { parts, routes } = assembleTopics({
     settings,
@@ -29,7 +28,7 @@ export const createServer = async ({ settings, gateways, clock, log }) => {
     sms: gateways.sms,
     push: gateways.push,
     ai: createAi({ gateway: gateways.ai, timeoutMs: settings.aiTimeoutMs, log }),
-    live: createLive({ pool, log }),
+    live: createLive({ databaseUrl, db, log }),
     rates: createRates({ clock }),
     allowances: createAllowances({ db, clock }),
     idempotency: createIdempotency({ db, clock }),
@@ -56,15 +55,16 @@ export const createServer = async ({ settings, gateways, clock, log }) => {
 
     /** Starts jobs and listens. Gives the address. */
     start: async () => {
-      worker = await startWorker({ pool, tasks, schedule, log });
+      worker = await startWorker({ databaseUrl, tasks, schedule, log });
       return api.listen({ host: settings.host, port: settings.port });
     },
 
     /** Finishes the requests and jobs in hand, then lets go of everything. */
     stop: async () => {
       await Promise.all([api.close(), worker?.stop()]);
-      await parts.live.io.close();
-      await Promise.all([db.close(), pool.end()]);
+      // Writes still under way have events to send.
+      await db.close();
+      await parts.live.close();
     },
   };
 };

@@ -5,7 +5,6 @@ import { toast } from '../utils/toast';
 import { findInLists, usePagedQuery } from './paging';
 
 export const chatKeys = {
-  all: ['chat'],
   overview: ['chat', 'overview'],
   list: ['chat', 'overview', 'list'],
   unread: ['chat', 'overview', 'unread'],

@@ -76,5 +76,4 @@ export const useChatSync = () => {
   useSocketEvent('thread:read', applyReadMark);
   useSocketEvent('thread:blocked', refreshThread);
   useSocketEvent('thread:unblocked', refreshThread);
-  useSocketEvent('resync', () => refresh(chatKeys.all));
 };

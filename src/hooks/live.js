@@ -35,4 +35,5 @@ export const useLiveConnection = () => {
   const refresh = () => queryClient.invalidateQueries({ predicate: ({ meta }) => meta?.live });
   useSocketEvent('notification:new', refresh);
   useSocketEvent('connect', refresh);
+  useSocketEvent('resync', refresh);
 };

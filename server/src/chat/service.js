@@ -6,7 +6,6 @@ import { readCursor, toPage } from '../core/paging.js';
 import { contextsOf, sourceOf } from './contexts.js';
 import { lastMessagesOf, messagesAfter, messagesBefore } from './messageQueries.js';
 import * as queries from './queries.js';
-import { createRelay } from './relay.js';
 import { closedRefusal, createSending } from './sending.js';
 
 const DIRECTIONS = { before: messagesBefore, after: messagesAfter };
@@ -31,7 +30,7 @@ const readThread = async (db, user, id) =>
 
 export const createChat = (parts) => {
   const { db, clock } = parts;
-  const tell = createRelay(parts);
+  const tell = parts.live.toUsers;
 
   const start = async (tx, user, { contextType, contextId }) => {
     const noun = CONTEXT_TYPES[contextType];

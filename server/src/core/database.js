@@ -2,6 +2,7 @@ import { fileURLToPath } from 'node:url';
 import { runMigrations } from 'graphile-worker';
 import { runner } from 'node-pg-migrate';
 import pg from 'pg';
+import { isCutOff } from './errors.js';
 import { sql } from './sql.js';
 
 export const POOL_SIZE = 10;
@@ -17,23 +18,39 @@ types.setTypeParser(DATE, String);
 types.setTypeParser(INT8, Number);
 
 export const openPool = (connectionString, log, options) => {
-  const pool = new pg.Pool({ connectionString, connectionTimeoutMillis: 10_000, ...options });
+  const pool = new pg.Pool({
+    connectionString,
+    connectionTimeoutMillis: 10_000,
+    // A connection that only listens would never notice that the other end has vanished.
+    keepAlive: true,
+    keepAliveInitialDelayMillis: 10_000,
+    ...options,
+  });
   // Unheard, a dropped connection's error would end the process.
   const report = (err) => log.warn({ err }, 'database connection lost');
   pool.on('error', report).on('connect', (client) => client.on('error', report));
   return pool;
 };
 
+/** Pakka's migrations and the job queue's, under one lock, so that nodes may start together. */
 export const migrate = async (databaseUrl, log) => {
-  await runner({
-    databaseUrl,
-    dir: fileURLToPath(new URL('../../migrations', import.meta.url)),
-    migrationsTable: 'migrations',
-    direction: 'up',
-    advisoryLockMode: 'wait',
-    log: (message) => log.debug(message),
-  });
-  await runMigrations({ connectionString: databaseUrl });
+  const pool = openPool(databaseUrl, log);
+  const dbClient = await pool.connect();
+  try {
+    await dbClient.query(sql`select pg_advisory_lock(hashtextextended('migrations', 0))`);
+    await runner({
+      dbClient,
+      dir: fileURLToPath(new URL('../../migrations', import.meta.url)),
+      migrationsTable: 'migrations',
+      direction: 'up',
+      noLock: true,
+      log: (message) => log.debug(message),
+    });
+    await runMigrations({ pgPool: pool });
+  } finally {
+    dbClient.release();
+    await pool.end();
+  }
 };
 
 const camelCase = (name) => name.replace(/_(.)/g, (_, letter) => letter.toUpperCase());
@@ -105,6 +122,8 @@ export const openDatabase = (databaseUrl, log) => {
     ...queriesOn(pool),
     inIndexOrder: queriesOn(searchPool),
     transaction,
+    /** Hears of each statement that lost its connection, and so may or may not have taken effect. */
+    onCutOff: (listener) => pool.on('release', (error) => error && isCutOff(error) && listener()),
     close: () => Promise.all([pool.end(), searchPool.end()]),
   };
 };

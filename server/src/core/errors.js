@@ -48,8 +48,17 @@ export const validated = (schema, input) => {
   throw invalid(fields);
 };
 
-// Connection failures, a server shutting down and a cancelled statement.
-const DATABASE_DOWN = /^(ECONN|ETIMEDOUT|08|53300|57)/;
+// The network's codes, then PostgreSQL's for a broken connection and for a server shutting down.
+const CUT_OFF_CODES = /^(ECONN|EPIPE|ETIMEDOUT|E(HOST|NET)UNREACH|ENOTFOUND|EAI_AGAIN|0800|57P)/;
+// The driver's own errors have no code.
+const CUT_OFF_WORDS = /^Connection terminated|is not queryable$/;
+
+export const isCutOff = ({ code, message }) =>
+  CUT_OFF_CODES.test(code) || CUT_OFF_WORDS.test(message);
+
+// Too many connections, a statement that took too long, or a long wait for a connection.
+const isOverloaded = ({ code, message }) =>
+  ['53300', '57014'].includes(code) || message === 'timeout exceeded when trying to connect';
 
 /** What the user is told of any error. Only a Refusal's own words ever leave the server. */
 export const asRefusal = (error) => {
@@ -57,7 +66,7 @@ export const asRefusal = (error) => {
   if (error.statusCode === 413) return tooLarge('This is too large to send.');
   if (error.statusCode === 400) return invalid({ body: 'The request could not be read.' });
   if (error.statusCode < 500) return new Refusal(error.statusCode, 'bad_request', error.message);
-  if (DATABASE_DOWN.test(error.code)) {
+  if (isCutOff(error) || isOverloaded(error)) {
     return unavailable('unavailable', 'Pakka is busy just now. Try again in a moment.');
   }
   return new Refusal(500, 'server_error', 'Something went wrong on our side. Try again.');

@@ -1,23 +1,17 @@
-import { Logger, parseCronItems, run } from 'graphile-worker';
 import { sql } from './sql.js';
 
-/** Queues a task. Given a transaction, the job commits or vanishes with its cause. */
-export const addJob = (tx, task, payload, { priority = 0 } = {}) =>
-  tx.rows(sql`
-    select from graphile_worker.add_job(
-      ${task}, ${JSON.stringify(payload)}::json, priority => ${priority}::integer)`);
+export const URGENT = -1;
+export const URGENT_RETRY_SECONDS = 10;
+// About four days, as the usual 25 attempts last at their growing intervals.
+const URGENT_ATTEMPTS = 30_000;
+const USUAL_ATTEMPTS = 25;
 
-/** Runs `tasks` as they are queued, and those in `schedule` by their cron patterns, in UTC. */
-export const startWorker = ({ pool, tasks, schedule, log }) =>
-  run({
-    pgPool: pool,
-    concurrency: 10,
-    noHandleSignals: true,
-    taskList: tasks,
-    parsedCronItems: parseCronItems(
-      Object.entries(schedule).map(([task, match]) => ({ task, match })),
-    ),
-    logger: new Logger(() => (level, message) => {
-      log[level === 'error' ? 'error' : 'debug'](message);
-    }),
-  });
+/**
+ * Queues a task. Given a transaction, the job commits or vanishes with its cause. It runs at least
+ * once, so running it twice must do no harm. An urgent one goes first and is retried often.
+ */
+export const addJob = (tx, task, payload, { isUrgent = false } = {}) =>
+  tx.rows(sql`
+    select from graphile_worker.add_job(${task}, ${JSON.stringify(payload)}::json,
+      priority => ${isUrgent ? URGENT : 0}::integer,
+      max_attempts => ${isUrgent ? URGENT_ATTEMPTS : USUAL_ATTEMPTS}::integer)`);

@@ -15,8 +15,8 @@ export const createNotifications = ({ db, clock, live, push }) => ({
       urgency,
       createdAt: clock.now(),
     });
-    const priority = urgency === 'emergency' ? -1 : 0;
-    if (!quiet) await addJob(tx, 'pushNotification', { id: row.id }, { priority });
+    const isUrgent = urgency === 'emergency';
+    if (!quiet) await addJob(tx, 'pushNotification', { id: row.id }, { isUrgent });
     tx.afterCommit(() => live.toUser(userId, 'notification:new', notificationReply.parse(row)));
   },
 

@@ -23,7 +23,17 @@ export const createCallers = ({ db, clock, live }) => {
       if (!sessionId || socket.data.user.sessionId === sessionId) socket.disconnect(true);
     }
   };
-  live.io.on(CHANGED, forget);
+  live.on(CHANGED, forget);
+
+  live.afterMissing(async () => {
+    changesSeen += 1;
+    known.clear();
+    const sockets = [...live.io.sockets.sockets.values()];
+    const sessionOf = (socket) => socket.data.user.sessionId;
+    const sessions = await queries.sessionsInGoodStanding(db, sockets.map(sessionOf));
+    const welcome = new Set(sessions.map(({ id }) => id));
+    for (const socket of sockets) if (!welcome.has(sessionOf(socket))) socket.disconnect(true);
+  });
 
   const lookUp = async (token) => {
     const changesBefore = changesSeen;
@@ -45,10 +55,6 @@ export const createCallers = ({ db, clock, live }) => {
      * Call when what `identify` gives for a user changes. With `disconnect`, their sockets are
      * closed on every node: all of them, or those of `sessionId`.
      */
-    announceChange: (tx, change) =>
-      tx.afterCommit(() => {
-        forget(change);
-        live.io.serverSideEmit(CHANGED, change);
-      }),
+    announceChange: (tx, change) => tx.afterCommit(() => live.toNodes(CHANGED, change)),
   };
 };

@@ -15,6 +15,11 @@ export const findCaller = (db, accessHash) =>
     join users u on u.id = s.user_id
     where t.access_hash = ${accessHash}`);
 
+export const sessionsInGoodStanding = (db, ids) =>
+  db.rows(sql`
+    select s.id from sessions s join users u on u.id = s.user_id
+    where s.id = any(${ids}) and u.suspended_at is null`);
+
 export const lockByRefreshToken = (db, refreshHash) =>
   db.row(sql`
     select t.id, t.parent_id, t.issued_at, t.session_id, s.user_id, s.last_used_token_id
