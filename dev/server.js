@@ -14,7 +14,13 @@ export const createDevServer = async ({ log = createLog('warn'), ...settings }) 
   const clock = createMovableClock();
 
   const server = await createServer({
-    settings: { host: '127.0.0.1', secret: 'for development only', aiTimeoutMs: 5000, ...settings },
+    settings: {
+      host: '127.0.0.1',
+      secret: 'for development only',
+      aiTimeoutMs: 5000,
+      grievanceContact: 'Kavita Joshi, Grievance Officer, grievance@pakka.example',
+      ...settings,
+    },
     gateways,
     clock,
     log,

@@ -69,6 +69,8 @@ const TOPICS = {
  * - `flaggable`: by target type, what reporting it does
  * - `onBlock`, `onSuspend`: what follows a block or a suspension, or its lifting
  * - `onLive`, `onEdit`: what follows when a listing or an item goes live, or is edited
+ * - `onJoin`: what follows when a number gets an account
+ * - `personal`: its part in exporting and deleting a person
  */
 const CONTRIBUTIONS = [
   'tasks',
@@ -80,6 +82,8 @@ const CONTRIBUTIONS = [
   'onSuspend',
   'onLive',
   'onEdit',
+  'onJoin',
+  'personal',
 ];
 
 /** Gives `core` with every service added, and `handedIn`, which is complete once all are built. */

@@ -1,3 +1,4 @@
+import { followDeletedStanding, personalAccount } from './personal.js';
 import { accountRoutes } from './routes.js';
 import { createAccounts } from './service.js';
 
@@ -6,6 +7,8 @@ export const accountsTopic = (parts) => {
   return {
     service,
     routes: accountRoutes,
+    personal: { accounts: personalAccount },
+    onSuspend: { accounts: followDeletedStanding(service) },
     tasks: { sweepCodes: service.sweepCodes },
     schedule: { sweepCodes: '20 * * * *' },
     flaggable: { user: { find: service.findReported } },

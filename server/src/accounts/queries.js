@@ -23,7 +23,7 @@ export const findOrCreateUser = (db, phone, now) =>
   db.row(sql`
     insert into users ${values({ phone, createdAt: now })}
     on conflict (phone) do update set phone = excluded.phone
-    returning id`);
+    returning *`);
 
 export const findUser = (db, id) => db.row(sql`select * from users where id = ${id}`);
 
@@ -32,6 +32,19 @@ export const lockUser = (db, id) =>
 
 export const updateUser = (db, id, changes) =>
   db.rows(sql`update users set ${assignments(changes)} where id = ${id}`);
+
+export const closeUser = (db, { id, deletedAt }) =>
+  db.rows(sql`
+    update users
+    set deleted_at = ${deletedAt}, former_phone = phone, phone = null, name = null,
+      first_name = null, city = null, avatar_url = null, habits = '{}', terms_accepted_at = null,
+      is_moderator = false, kyc_status = 'none', kyc_reject_reason = null, badge = null
+    where id = ${id}`);
+
+export const listDeletedBefore = (db, time) =>
+  db.rows(sql`select id from users where deleted_at <= ${time} order by deleted_at`);
+
+export const deleteUser = (db, id) => db.rows(sql`delete from users where id = ${id}`);
 
 export const setModerator = (db, phone, isModerator) =>
   db.row(sql`update users set is_moderator = ${isModerator} where phone = ${phone} returning name`);

@@ -1,6 +1,8 @@
-import { firstNameOf } from '../../../rules/names.js';
-import { conflict, validated } from '../core/errors.js';
 import { newProfileInput } from '../../../rules/accounts.js';
+import { firstNameOf } from '../../../rules/names.js';
+import { conflict, signedOut, validated } from '../core/errors.js';
+import { keyedHash } from '../core/secrets.js';
+import { tellTopics } from '../core/topics.js';
 import { createCodes } from './codes.js';
 import * as queries from './queries.js';
 
@@ -10,7 +12,7 @@ const NAME_IS_FIXED = {
 };
 
 export const createAccounts = (parts) => {
-  const { db, clock, push, log, sessions, media } = parts;
+  const { db, clock, push, log, settings, sessions, media, handedIn } = parts;
   const codes = createCodes(parts);
 
   const update = (tx, userId, changes) =>
@@ -23,6 +25,20 @@ export const createAccounts = (parts) => {
   const registerDevice = (userId) =>
     push.registerDevice(userId).catch((err) => log.warn({ err }, 'device not registered'));
 
+  const join = (phone) =>
+    db.transaction(async (tx) => {
+      const user = await queries.findOrCreateUser(tx, phone, clock.now());
+      if (!user.termsAcceptedAt) await tellTopics(handedIn.onJoin, tx, user);
+      return user;
+    });
+
+  // The account may have been deleted on another device since this request began.
+  const lockUndeleted = async (tx, id) => {
+    const user = await queries.lockUser(tx, id);
+    if (user.deletedAt) throw signedOut();
+    return user;
+  };
+
   return {
     sendCode: codes.send,
     sweepCodes: codes.sweep,
@@ -30,20 +46,35 @@ export const createAccounts = (parts) => {
     find: queries.findUser,
     /** Also serialises whatever counts one person's records, such as a quota. */
     lock: queries.lockUser,
+    lockUndeleted,
+
+    /** Blanks the profile and frees the number. The row stays until it is removed. */
+    close: queries.closeUser,
+    remove: queries.deleteUser,
+    deletedBefore: queries.listDeletedBefore,
+
+    /** All that a user's rows are found by, whether or not the account is closed. */
+    identityOf: ({ id, deletedAt, ...user }) => {
+      const phone = user.phone ?? user.formerPhone;
+      return { id, phone, phoneHash: keyedHash(settings.secret, phone), deletedAt };
+    },
 
     profile: (user) => queries.findProfile(db, user.id),
 
     signIn: async ({ phone, code }) => {
       await codes.redeem(phone, code);
-      const { id } = await queries.findOrCreateUser(db, phone, clock.now());
+      const { id } = await join(phone);
       const pushToken = await registerDevice(id);
-      const tokens = await db.transaction((tx) => sessions.begin(tx, id, pushToken));
+      const tokens = await db.transaction(async (tx) => {
+        await lockUndeleted(tx, id);
+        return sessions.begin(tx, id, pushToken);
+      });
       return { ...tokens, user: await queries.findProfile(db, id) };
     },
 
     editProfile: ({ id }, { acceptedTerms, ...changes }) =>
       db.transaction(async (tx) => {
-        const user = await queries.lockUser(tx, id);
+        const user = await lockUndeleted(tx, id);
         const fixed = changes.name && changes.name !== user.name && NAME_IS_FIXED[user.kycStatus];
         if (fixed) throw conflict('name_verified', fixed, { name: fixed });
 

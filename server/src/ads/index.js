@@ -1,4 +1,9 @@
+import { personalAds } from './personal.js';
 import { adRoutes } from './routes.js';
 import { createAds } from './service.js';
 
-export const adsTopic = (parts) => ({ service: createAds(parts), routes: adRoutes });
+export const adsTopic = (parts) => ({
+  service: createAds(parts),
+  routes: adRoutes,
+  personal: { ads: personalAds },
+});

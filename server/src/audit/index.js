@@ -1,4 +1,9 @@
+import { personalAudit } from './personal.js';
 import { auditRoutes } from './routes.js';
 import { createAudit } from './service.js';
 
-export const auditTopic = (parts) => ({ service: createAudit(parts), routes: auditRoutes });
+export const auditTopic = (parts) => ({
+  service: createAudit(parts),
+  routes: auditRoutes,
+  personal: { audit: personalAudit },
+});

@@ -1,4 +1,9 @@
+import { personalBlocks } from './personal.js';
 import { blockRoutes } from './routes.js';
 import { createBlocks } from './service.js';
 
-export const blocksTopic = (parts) => ({ service: createBlocks(parts), routes: blockRoutes });
+export const blocksTopic = (parts) => ({
+  service: createBlocks(parts),
+  routes: blockRoutes,
+  personal: { blocks: personalBlocks },
+});

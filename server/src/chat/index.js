@@ -1,5 +1,6 @@
 import { messageInput } from '../../../rules/chat.js';
 import { createAlerts } from './alerts.js';
+import { personalChat } from './personal.js';
 import { reportedThread } from './reports.js';
 import { chatRoutes } from './routes.js';
 import { createChat } from './service.js';
@@ -9,6 +10,7 @@ export const chatTopic = (parts) => {
   return {
     service,
     routes: chatRoutes,
+    personal: { chat: personalChat(parts) },
     events: { 'message:send': { input: messageInput, handle: service.send } },
     tasks: { alertRecipient: createAlerts(parts) },
     flaggable: { thread: reportedThread },

@@ -1,3 +1,4 @@
+import { personalCommunity } from './personal.js';
 import { communityRoutes } from './routes.js';
 import { createCommunity } from './service.js';
 
@@ -7,6 +8,7 @@ export const communityTopic = (parts) => {
   return {
     service,
     routes: communityRoutes,
+    personal: { community: personalCommunity(merged('onSuspend')) },
     tasks: merged('tasks'),
     flaggable: merged('flaggable'),
     onSuspend: merged('onSuspend'),

@@ -1,7 +1,13 @@
+import { personalFlags } from './personal.js';
 import { flagRoutes } from './routes.js';
 import { createFlags } from './service.js';
 
 export const flagsTopic = (parts) => {
   const service = createFlags(parts);
-  return { service, routes: flagRoutes, cases: { content: service.contentCase } };
+  return {
+    service,
+    routes: flagRoutes,
+    personal: { flags: personalFlags },
+    cases: { content: service.contentCase },
+  };
 };

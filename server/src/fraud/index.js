@@ -1,7 +1,13 @@
+import { personalFraud } from './personal.js';
 import { fraudRoutes } from './routes.js';
 import { createFraud } from './service.js';
 
 export const fraudTopic = (parts) => {
   const service = createFraud(parts);
-  return { service, routes: fraudRoutes, cases: { fraud: service.reviewCase } };
+  return {
+    service,
+    routes: fraudRoutes,
+    personal: { fraud: personalFraud(service) },
+    cases: { fraud: service.reviewCase },
+  };
 };

@@ -1,7 +1,13 @@
+import { personalKyc } from './personal.js';
 import { kycRoutes } from './routes.js';
 import { createKyc } from './service.js';
 
 export const kycTopic = (parts) => {
   const service = createKyc(parts);
-  return { service, routes: kycRoutes, cases: { kyc: service.reviewCase } };
+  return {
+    service,
+    routes: kycRoutes,
+    personal: { kyc: personalKyc },
+    cases: { kyc: service.reviewCase },
+  };
 };

@@ -94,6 +94,8 @@ export const createKyc = ({ db, clock, accounts, media, moderation, notification
     },
 
     reviewCase: {
+      lock: (tx, { subjectId }) => accounts.lock(tx, subjectId),
+
       describe: async (tx, { targetId }) =>
         submissionCaseReply.parse(await queries.findSubmission(tx, targetId)),
 

@@ -1,5 +1,6 @@
 import { BATCH_MINUTES } from '../../../rules/maintenance.js';
 import { createAlerts } from './alerts.js';
+import { personalMaintenance } from './personal.js';
 import { maintenanceRoutes } from './routes.js';
 import { createMaintenance } from './service.js';
 
@@ -8,6 +9,7 @@ export const maintenanceTopic = (parts) => {
   return {
     service: createMaintenance({ ...parts, alerts }),
     routes: maintenanceRoutes,
+    personal: { maintenance: personalMaintenance },
     tasks: { sendMaintenanceBatches: alerts.sendBatches },
     schedule: { sendMaintenanceBatches: `*/${BATCH_MINUTES} * * * *` },
   };

@@ -1,3 +1,4 @@
+import { personalMedia } from './personal.js';
 import { mediaRoutes } from './routes.js';
 import { createMedia } from './service.js';
 
@@ -6,6 +7,7 @@ export const mediaTopic = (parts) => {
   return {
     service,
     routes: mediaRoutes,
+    personal: { media: personalMedia },
     tasks: { sweepMedia: service.sweep },
     schedule: { sweepMedia: '30 * * * *' },
   };

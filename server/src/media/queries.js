@@ -34,7 +34,7 @@ export const deleteUnused = (db, uploadedBefore, limit) =>
   db.rows(sql`
     delete from media where id in (
       select id from media m
-      where created_at < ${uploadedBefore}
+      where (created_at < ${uploadedBefore} or owner_id is null)
         and not exists (select from media_uses where media_id = m.id)
       limit ${limit}
       for update skip locked)

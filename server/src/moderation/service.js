@@ -1,6 +1,7 @@
 import { whyClosed } from '../../../rules/moderation.js';
 import { conflict, found } from '../core/errors.js';
 import { createClaims } from './claims.js';
+import { isReported } from './personal.js';
 import * as queries from './queries.js';
 import { createReading, ownCaseRefusal } from './reading.js';
 import { createScreening } from './screening.js';
@@ -18,6 +19,7 @@ export const createModeration = (parts) => {
     ...createScreening(parts),
     ...createReading(parts),
     ...createClaims(parts),
+    isReported,
 
     /** Opens a case, or adds the reasons to the one already open on that target. */
     open: (tx, { kind, targetType = kind, targetId, subjectId, reasons = [] }) =>

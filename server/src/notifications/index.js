@@ -1,7 +1,13 @@
+import { personalNotifications } from './personal.js';
 import { notificationRoutes } from './routes.js';
 import { createNotifications } from './service.js';
 
 export const notificationsTopic = (parts) => {
   const service = createNotifications(parts);
-  return { service, routes: notificationRoutes, tasks: { pushNotification: service.push } };
+  return {
+    service,
+    routes: notificationRoutes,
+    personal: { notifications: personalNotifications },
+    tasks: { pushNotification: service.push },
+  };
 };

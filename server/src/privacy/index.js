@@ -1,1 +1,15 @@
-export const privacyTopic = () => ({});
+import { personalPlumbing } from './plumbing.js';
+import { privacyRoutes } from './routes.js';
+import { createPrivacy } from './service.js';
+
+export const privacyTopic = (parts) => {
+  const service = createPrivacy(parts);
+  return {
+    service,
+    routes: privacyRoutes,
+    tasks: { purgeDeleted: service.purge },
+    schedule: { purgeDeleted: '5 * * * *' },
+    onJoin: { privacy: service.rejoin },
+    personal: { plumbing: personalPlumbing },
+  };
+};

@@ -1,4 +1,5 @@
 import { createInvites } from './invites.js';
+import { personalProperties } from './personal.js';
 import { propertyRoutes } from './routes.js';
 import { createProperties } from './service.js';
 
@@ -8,6 +9,7 @@ export const propertiesTopic = (parts) => {
   return {
     service: { ...properties, invites },
     routes: propertyRoutes,
+    personal: { properties: personalProperties },
     tasks: { announceInvite: invites.announce, sweepInvites: invites.sweep },
     schedule: { sweepInvites: '50 * * * *' },
   };

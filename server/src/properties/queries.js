@@ -67,7 +67,7 @@ export const deleteInvitesSentBefore = (db, time) =>
   db.rows(sql`delete from property_invites where created_at < ${time}`);
 
 // An invite from someone blocked or suspended is kept from its invitee, and its sender is not told.
-const RECEIVED_INVITES = sql`
+export const RECEIVED_INVITES = sql`
   select i.*, invitee.id as invitee_id, p.address, public_person(admin) as admin
   from property_invites i
   join users invitee on invitee.phone = i.phone

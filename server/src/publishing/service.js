@@ -5,6 +5,7 @@ import { COUNTED_STATUSES, IN_REVIEW, statusAfter } from '../../../rules/publish
 import { DAY, shifted } from '../../../rules/time.js';
 import { conflict, forbidden, found, notFound, validated } from '../core/errors.js';
 import { tellTopics } from '../core/topics.js';
+import { personalPublished } from './personal.js';
 import { deletePriceChangesBefore, insertPriceChange, queriesFor } from './queries.js';
 import { createReview } from './review.js';
 
@@ -99,6 +100,7 @@ export const createPublishing = (parts, kind) => {
         sweepPriceChanges: () => deletePriceChangesBefore(db, shifted(clock.now(), -DAY)),
       },
       schedule: { sweepPriceChanges: '50 * * * *' },
+      personal: { [noun]: personalPublished(kind, queries) },
       onSuspend: { [noun]: queries.markOwnerSuspended },
     },
 

@@ -1,3 +1,4 @@
+import { personalSafety } from './personal.js';
 import { safetyRoutes } from './routes.js';
 import { createSafety } from './service.js';
 
@@ -7,6 +8,7 @@ export const safetyTopic = (parts) => {
     ...handedIn,
     service,
     routes: safetyRoutes,
+    personal: { safety: personalSafety },
     tasks: { ...handedIn.tasks, rescoreAreas: () => service.rescoreAll() },
     // 03:00 in India.
     schedule: { rescoreAreas: '30 21 * * *' },

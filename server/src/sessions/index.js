@@ -1,3 +1,4 @@
+import { personalSessions } from './personal.js';
 import { sessionRoutes } from './routes.js';
 import { createSessions } from './service.js';
 
@@ -6,6 +7,7 @@ export const sessionsTopic = (parts) => {
   return {
     service,
     routes: sessionRoutes,
+    personal: { sessions: personalSessions(service) },
     tasks: { sweepSessions: service.sweep },
     schedule: { sweepSessions: '10 21 * * *' },
   };
