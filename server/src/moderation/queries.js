@@ -1,3 +1,4 @@
+import { DELETED_USER } from '../../../rules/chat.js';
 import { pageByTime } from '../core/paging.js';
 import { allOf, assignments, sql, values } from '../core/sql.js';
 
@@ -65,7 +66,7 @@ export const groupFlags = (db, caseId) =>
     select mode() within group (order by heading) as reason, count(*),
       to_json((array_agg(
         json_build_object(
-          'id', f.id, 'reporterName', u.name,
+          'id', f.id, 'reporterName', coalesce(u.name, ${DELETED_USER}),
           'words', btrim(substr(f.reason, length(heading) + 2), E' \\n'))
         order by f.reason = heading, f.created_at desc))[:5]) as latest
     from flags f
