@@ -11,8 +11,10 @@ import {
   uuid,
   wholeNumber,
 } from './fields.js';
+import { checkReply } from './fraud.js';
 import { findPhones, findUpiIds } from './identifiers.js';
 import { pageQuery } from './paging.js';
+import { GUARDED_PREVIEWS } from './shield.js';
 import { cleanLine } from './text.js';
 import { MINUTE, SECOND } from './time.js';
 
@@ -55,7 +57,8 @@ export const contextTitle = ({ context, contextType }) =>
 export const otherName = ({ other }) => other?.firstName ?? DELETED_USER;
 
 /** One short line that stands for a message in a list or a push. */
-export const previewOf = ({ text }) => {
+export const previewOf = ({ text, verdict }) => {
+  if (verdict) return GUARDED_PREVIEWS[verdict.risk];
   const characters = [...cleanLine(text ?? 'Photo')];
   const ending = characters.length > PREVIEW_LENGTH ? '…' : '';
   return characters.slice(0, PREVIEW_LENGTH).join('') + ending;
@@ -110,6 +113,7 @@ export const messageReply = z.object({
   text: z.string().nullable(),
   imageUrl: z.string().nullable(),
   sentAt: timestamp,
+  verdict: checkReply.optional().meta({ description: 'A scam warning, for the recipient alone' }),
 });
 
 export const threadReply = z.object({
@@ -124,6 +128,7 @@ export const threadReply = z.object({
   }),
   memberIds: z.array(uuid.nullable()).meta({ description: 'The owner, then the one who asked' }),
   other: personReply.nullable(),
+  isOtherInRegister: z.boolean(),
   closedReason: oneOf(CLOSED_REASONS).nullable(),
   unreadCount: z.number(),
   readSeq: z.number(),

@@ -71,6 +71,7 @@ const TOPICS = {
  * - `onLive`, `onEdit`: what follows when a listing or an item goes live, or is edited
  * - `onJoin`: what follows when a number gets an account
  * - `personal`: its part in exporting and deleting a person
+ * - `onRegisterChange`: what follows when a report enters or leaves the fraud register
  */
 const CONTRIBUTIONS = [
   'tasks',
@@ -84,6 +85,7 @@ const CONTRIBUTIONS = [
   'onEdit',
   'onJoin',
   'personal',
+  'onRegisterChange',
 ];
 
 /** Gives `core` with every service added, and `handedIn`, which is complete once all are built. */

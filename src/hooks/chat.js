@@ -10,6 +10,7 @@ export const chatKeys = {
   unread: ['chat', 'overview', 'unread'],
   threads: ['chat', 'thread'],
   thread: (id) => ['chat', 'thread', id],
+  transcripts: ['chat', 'messages'],
   messages: (id) => ['chat', 'messages', id],
 };
 

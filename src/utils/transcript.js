@@ -1,6 +1,7 @@
 // A transcript is the messages of one thread that this device holds, in order of `seq`. They come
 // from history, live events and acks, in any order and any number of times, so it can have gaps.
 import { MAX_PAGE_SIZE } from '../../rules/paging.js';
+import { dependsOnRegister } from '../../rules/shield.js';
 
 // After a longer absence, the latest messages matter more than joining up with the old ones.
 const MOST_PAGES_TO_CATCH_UP = 4;
@@ -51,6 +52,16 @@ export const createTranscript = ({ read, write, fetchPage }) => {
     await startFromLatest();
   };
 
+  // A message never changes, but its warning follows the fraud register.
+  const refreshWarnings = async (held) => {
+    let freshUpTo = (read()[0]?.seq ?? Infinity) - 1;
+    for (const { seq } of held.filter(dependsOnRegister)) {
+      if (seq <= freshUpTo) continue;
+      await addPage({ afterSeq: seq - 1 });
+      freshUpTo = seq - 1 + MAX_PAGE_SIZE;
+    }
+  };
+
   return {
     read,
     add,
@@ -58,7 +69,9 @@ export const createTranscript = ({ read, write, fetchPage }) => {
 
     /** Fetches whatever was missed, and gives the transcript. */
     catchUp: async () => {
+      const held = read();
       await fillForward();
+      await refreshWarnings(held);
       if (lacksFirstPage(read())) await loadEarlier();
       return read();
     },

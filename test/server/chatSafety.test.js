@@ -3,7 +3,15 @@ import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
 import { ALERT_GAP } from '../../rules/chat.js';
 import { sql } from '../../server/src/core/sql.js';
-import { hear, newEnquiry, openThread, say, textsOf, wholeHistory } from '../support/chat.js';
+import {
+  hear,
+  newChat,
+  newEnquiry,
+  openThread,
+  say,
+  textsOf,
+  wholeHistory,
+} from '../support/chat.js';
 import { ok, refused } from '../support/client.js';
 import { postItem } from '../support/items.js';
 import { postListing } from '../support/listings.js';
@@ -13,12 +21,6 @@ const server = await startTestServer();
 after(server.stop);
 const { db } = server;
 const moderator = await server.moderator();
-
-const newChat = async () => {
-  const owner = await server.landlord('Rajesh Kulkarni');
-  const flat = await postListing(server, owner);
-  return { owner, flat, ...(await newEnquiry(server, flat)) };
-};
 
 const view = (person, thread) => ok(person.get(`/threads/${thread.id}`));
 
@@ -37,7 +39,7 @@ const skipWaits = () =>
       array(select id from graphile_worker.jobs), run_at => now())`);
 
 test('a block closes every thread between the two, both ways, on open sockets', async () => {
-  const { owner, flat, seeker, thread, socket } = await newChat();
+  const { owner, flat, seeker, thread, socket } = await newChat(server);
   const second = await openThread(seeker, await postListing(server, owner));
   const unasked = await postListing(server, owner);
   const hello = { text: 'Hello', clientId: randomUUID() };
@@ -76,7 +78,7 @@ test('a block closes every thread between the two, both ways, on open sockets', 
 });
 
 test('a thread stays readable when its listing is paused, deleted or erased, and says so', async () => {
-  const { owner, flat, seeker, thread, socket } = await newChat();
+  const { owner, flat, seeker, thread, socket } = await newChat(server);
   const steps = [
     [() => ok(owner.post(`/listings/${flat.id}/pause`)), 'paused', '2 BHK in Kharadi'],
     [() => ok(owner.delete(`/listings/${flat.id}`)), 'deleted', '2 BHK in Kharadi'],
@@ -92,7 +94,7 @@ test('a thread stays readable when its listing is paused, deleted or erased, and
 });
 
 test('a deleted person’s messages stay as "Deleted user", without their photos', async () => {
-  const { owner, seeker, thread, socket } = await newChat();
+  const { owner, seeker, thread, socket } = await newChat(server);
   await say(socket, thread, { text: 'My sofa', imageUrl: await seeker.upload('chat') });
   await server.jobsDone();
   const ownerSocket = await owner.connect();
@@ -110,7 +112,7 @@ test('a deleted person’s messages stay as "Deleted user", without their photos
 });
 
 test('the other member is told when an account is suspended', async () => {
-  const { owner, seeker, thread, socket } = await newChat();
+  const { owner, seeker, thread, socket } = await newChat(server);
   await server.parts.accounts.update(db, owner.id, { suspendedAt: new Date() });
   assert.equal((await view(seeker, thread)).closedReason, 'suspended');
   assert.match((await say(socket, thread, 'Hello?')).error.message, /suspended/);
@@ -118,7 +120,7 @@ test('the other member is told when an account is suspended', async () => {
 
 for (const decision of ['approve', 'reject']) {
   test(`moderators read a thread only from a member’s report until they ${decision}`, async () => {
-    const { owner, seeker, thread, socket } = await newChat();
+    const { owner, seeker, thread, socket } = await newChat(server);
     const imageUrl = await seeker.upload('chat');
     await Promise.all(Array.from({ length: 100 }, (_, index) => say(socket, thread, `${index}`)));
     const { id, sentAt } = await say(socket, thread, { imageUrl });
@@ -144,8 +146,27 @@ for (const decision of ['approve', 'reject']) {
   });
 }
 
+test('a queue refresh that races the decision leaves a thread’s photos shut', async () => {
+  const { owner, seeker, thread, socket } = await newChat(server);
+  await ok(owner.post('/flags', { targetType: 'thread', targetId: thread.id, reason: 'Spam' }));
+  const imageUrl = await seeker.upload('chat');
+  await say(socket, thread, { imageUrl });
+  await ok(moderator.get(imageUrl));
+
+  const decideOnceCaseIsRead = async (query) => {
+    const row = await db.row(query);
+    if (query.text.includes('moderation_cases')) await ok(server.decide(thread.id, 'approve'));
+    return row;
+  };
+  await server.parts.handedIn.flaggable.thread.find(
+    { ...db, row: decideOnceCaseIsRead },
+    thread.id,
+  );
+  await refused(moderator.get(imageUrl), 404);
+});
+
 test('someone who is away gets one push and one inbox row for a burst', async () => {
-  const { owner, thread, socket } = await newChat();
+  const { owner, thread, socket } = await newChat(server);
   await Promise.all(['Hello', 'Is it free?'].map((text) => say(socket, thread, text)));
   assert.deepEqual(await chatPushesTo(owner), ['Hello']);
   await say(socket, thread, 'From March');
@@ -166,7 +187,7 @@ test('someone who is away gets one push and one inbox row for a burst', async ()
 });
 
 test('someone connected is pushed only what they leave unread', async () => {
-  const { owner, flat, thread, socket } = await newChat();
+  const { owner, flat, thread, socket } = await newChat(server);
   const other = await newEnquiry(server, flat, 'Bala Menon');
   await owner.connect();
   await say(socket, thread, 'Read at once');
@@ -179,7 +200,7 @@ test('someone connected is pushed only what they leave unread', async () => {
 });
 
 test('someone on another node hears live, and is pushed once their app goes', async (t) => {
-  const { owner, thread, socket } = await newChat();
+  const { owner, thread, socket } = await newChat(server);
   const node = await server.startNode();
   const ownerSocket = await owner.connect(node.url);
   // One event each way shows that the nodes have found each other.

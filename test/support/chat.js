@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { ok } from './client.js';
+import { postListing } from './listings.js';
 
 export const openThread = (person, { id }, contextType = 'listing') =>
   ok(person.post('/threads', { contextType, contextId: id }));
@@ -37,4 +38,11 @@ export const textsOf = (messages) => messages.map(({ text }) => text);
 export const newEnquiry = async (server, listing, name = 'Asha Rao') => {
   const seeker = await server.signUp(name);
   return { seeker, thread: await openThread(seeker, listing), socket: await seeker.connect() };
+};
+
+/** An enquiry about the `flat` of a new `owner`. */
+export const newChat = async (server) => {
+  const owner = await server.landlord('Rajesh Kulkarni');
+  const flat = await postListing(server, owner);
+  return { owner, flat, ...(await newEnquiry(server, flat)) };
 };

@@ -21,3 +21,9 @@ export const confirmFraud = async (server, { by, publicSummary = SUMMARY, ...fie
 };
 
 export const searchFraud = (person, q) => person.get(`/fraud?q=${encodeURIComponent(q)}`);
+
+/** Takes a confirmed report out of the register, on a dispute by someone who is entitled to one. */
+export const overturnFraud = async (server, { id }, disputer) => {
+  const dispute = await ok(disputer.post('/fraud-disputes', { entryId: id, reason: 'A mistake.' }));
+  await ok(server.decide(dispute.id, 'reject', { note: 'The report named the wrong person.' }));
+};

@@ -2,6 +2,7 @@ import { previewOf, TIME_TO_READ } from '../../../rules/chat.js';
 import { links } from '../../../rules/links.js';
 import { addJob } from '../core/jobs.js';
 import { roomOfUser } from '../core/live.js';
+import { withVerdicts } from '../shield/verdicts.js';
 import { messagesAfter } from './messageQueries.js';
 import * as queries from './queries.js';
 
@@ -36,7 +37,8 @@ export const createAlerts = ({ db, clock, log, notifications, live: { io } }) =>
     if (!thread?.alertSeq) return;
     await queries.settleAlert(tx, thread, thread.closedReason ? null : clock.now());
     if (thread.closedReason) return;
-    const [message] = await messagesAfter(tx, threadId, thread.alertSeq - 1, 1);
+    const unread = await messagesAfter(tx, threadId, thread.alertSeq - 1, 1);
+    const [message] = await withVerdicts(tx, userId, unread);
     await notifications.send(tx, userId, {
       title: `Message from ${message.senderName}`,
       body: previewOf(message),

@@ -1,12 +1,15 @@
 import { DELETED_USER } from '../../../rules/chat.js';
 import { join, raw, sql } from '../core/sql.js';
+import { isInRegister } from '../shield/register.js';
 import { closedReason, forEachSide } from './queries.js';
 
 // A deleted person's words stay, tied to nobody. Their photos go.
 const messages = sql`
   select m.id, m.thread_id, m.seq, m.client_id, m.text, m.sent_at, u.id as sender_id,
     coalesce(u.first_name, ${DELETED_USER}) as sender_name,
-    case when u.id is not null then m.image_url end as image_url
+    case when u.id is not null then m.image_url end as image_url,
+    case when u.id is not null then m.payments end as payments,
+    ${isInRegister(sql`u.phone`)} as is_sender_in_register
   from messages m left join users u on u.id = m.sender_id and u.first_name is not null`;
 
 export const messagesBefore = (db, threadId, seq, limit) =>
@@ -38,7 +41,16 @@ export const setImageAudience = (db, threadId, audience) =>
       select id from messages where thread_id = ${threadId} and image_url is not null)`);
 
 // The busiest statement of all, so its text is built once.
-const APPEND_FIELDS = ['threadId', 'senderId', 'clientId', 'text', 'imageUrl', 'now', 'quietSince'];
+const APPEND_FIELDS = [
+  'threadId',
+  'senderId',
+  'clientId',
+  'text',
+  'imageUrl',
+  'payments',
+  'now',
+  'quietSince',
+];
 const given = Object.fromEntries(APPEND_FIELDS.map((name, index) => [name, raw(`$${index + 1}`)]));
 
 const countForRecipient = (mine) => sql`
@@ -57,19 +69,19 @@ const APPEND = sql`
     where t.id = ${given.threadId} and ${closedReason(given.senderId)} is null
     for no key update of t
   ), m as (
-    insert into messages (thread_id, seq, sender_id, client_id, text, image_url, sent_at)
+    insert into messages (thread_id, seq, sender_id, client_id, text, image_url, payments, sent_at)
     select ${given.threadId}, seq, ${given.senderId}, ${given.clientId}, ${given.text},
-      ${given.imageUrl}, sent_at
+      ${given.imageUrl}, ${given.payments}, sent_at
     from turn
     on conflict (sender_id, thread_id, client_id) do nothing
     returning id, seq, sent_at
   )
   update threads t
   set last_seq = m.seq, last_message_at = m.sent_at, ${join(forEachSide(countForRecipient))}
-  from turn, m
-  where t.id = ${given.threadId}
-  returning m.*, recipient_id,
-    (select first_name from users where id = ${given.senderId}) as sender_name,
+  from turn, m, users sender
+  where t.id = ${given.threadId} and sender.id = ${given.senderId}
+  returning m.*, recipient_id, sender.first_name as sender_name,
+    ${isInRegister(sql`sender.phone`)} as is_sender_in_register,
     case when m.seq in (owner_alert_seq, asker_alert_seq) then (graphile_worker.add_job(
       'alertRecipient', json_build_object('threadId', t.id, 'userId', recipient_id))).id
     end as alert_job_id`.text;

@@ -1,5 +1,6 @@
 import { pageByTime } from '../core/paging.js';
 import { join, raw, sql, values } from '../core/sql.js';
+import { isInRegister } from '../shield/register.js';
 
 const OTHER_SIDE = { owner: 'asker', asker: 'owner' };
 
@@ -39,6 +40,7 @@ const threadsOf = (userId) => sql`
   select t.id, t.context_type, t.context_id, t.side, t.user_id, t.created_at, t.last_message_at,
     t.last_seq, t.read_seq, t.other_read_seq, t.unread_count, t.alert_seq, t.alerted_at,
     case when other.first_name is not null then public_person(other) end as other,
+    ${isInRegister(sql`other.phone`)} as is_other_in_register,
     ${closedReason(userId)} as closed_reason
   from ${seats} t left join users other on other.id = t.other_id
   where t.user_id = ${userId}`;
@@ -54,6 +56,9 @@ export const pageOfThreads = (db, userId, { withMessages, ...paging }) =>
   );
 
 export const findThreadRow = (db, id) => db.row(sql`select * from threads where id = ${id}`);
+
+export const lockThreadRow = (db, id) =>
+  db.rows(sql`select from threads where id = ${id} for no key update`);
 
 export const findAsked = (db, askerId, contextId) =>
   db.row(sql`select id from threads where context_id = ${contextId} and asker_id = ${askerId}`);

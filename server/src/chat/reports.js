@@ -3,22 +3,21 @@ import { links } from '../../../rules/links.js';
 import { counted } from '../../../rules/text.js';
 import { contextsOf } from './contexts.js';
 import { messagesBefore, setImageAudience } from './messageQueries.js';
-import { findOpenReport, findThread, findThreadRow } from './queries.js';
+import { findOpenReport, findThread, findThreadRow, lockThreadRow } from './queries.js';
 
 const MESSAGES_SHOWN = 100;
 
+export const audienceWhen = (isReported) => (isReported ? 'staff' : 'private');
+
 const findForReporter = async (db, id, reporter) => {
   const thread = await findThread(db, reporter.id, id);
-  if (!thread) return undefined;
-  await setImageAudience(db, id, 'staff');
-  return { authorId: thread.other?.id ?? null };
+  return thread && { authorId: thread.other?.id ?? null };
 };
 
 const findForModerator = async (db, id) => {
   const thread = await findThreadRow(db, id);
   if (!thread) return undefined;
   const report = await findOpenReport(db, id);
-  await setImageAudience(db, id, report ? 'staff' : 'private');
   const latest = report ? await messagesBefore(db, id, thread.lastSeq + 1, MESSAGES_SHOWN) : [];
   const [context] = await contextsOf(db, [thread]);
   return {
@@ -27,7 +26,9 @@ const findForModerator = async (db, id) => {
     text: counted(thread.lastSeq, 'message'),
     photos: [],
     link: links.thread(id),
-    messages: latest.reverse().map(({ threadId, seq, clientId, ...shown }) => shown),
+    messages: latest
+      .reverse()
+      .map(({ threadId, seq, clientId, payments, isSenderInRegister, ...shown }) => shown),
   };
 };
 
@@ -35,5 +36,7 @@ const findForModerator = async (db, id) => {
 export const reportedThread = {
   find: (db, id, reporter) =>
     reporter ? findForReporter(db, id, reporter) : findForModerator(db, id),
-  restore: (tx, id) => setImageAudience(tx, id, 'private'),
+  // A report, a decision and a new photo take turns, so the photos' audience follows the case.
+  lock: lockThreadRow,
+  setReported: (tx, id, isReported) => setImageAudience(tx, id, audienceWhen(isReported)),
 };

@@ -1,39 +1,51 @@
 import { ALERT_GAP, CLOSED_REASONS } from '../../../rules/chat.js';
 import { shifted } from '../../../rules/time.js';
 import { forbidden, found } from '../core/errors.js';
+import { withVerdicts } from '../shield/verdicts.js';
 import { appendMessage, findSent } from './messageQueries.js';
-import { findThread } from './queries.js';
+import { findOpenReport, findThread } from './queries.js';
+import { audienceWhen } from './reports.js';
 
 export const closedRefusal = (reason) =>
   forbidden(reason.startsWith('blocked') ? 'blocked' : 'chat_closed', CLOSED_REASONS[reason]);
 
 /** Gives `send(user, message)`, which stores it once however often it comes, and gives the ack. */
-export const createSending = ({ db, clock, media }, tell) => {
+export const createSending = ({ db, clock, media, shield }, tell) => {
   const appendWithImage = (draft) =>
     db.transaction(async (tx) => {
-      const stored = await appendMessage(tx, draft);
+      const payments = draft.payments && JSON.stringify(draft.payments);
+      const stored = await appendMessage(tx, { ...draft, payments });
       if (!stored) return undefined;
       await media.attach(tx, {
         recordId: stored.id,
         ownerId: draft.senderId,
         fields: { imageUrl: draft.imageUrl },
         purpose: 'chat',
-        audience: 'private',
+        audience: audienceWhen(await findOpenReport(tx, draft.threadId)),
         viewerIds: [stored.recipientId],
       });
       return stored;
     });
 
+  const announce = async (recipientId, stored) => {
+    const [received] = await withVerdicts(db, recipientId, [stored]);
+    if (!received.verdict) return tell([stored.senderId, recipientId], 'message:new', received);
+    const { verdict, ...sent } = received;
+    tell([stored.senderId], 'message:new', sent);
+    tell([recipientId], 'message:new', received);
+  };
+
   const send = async (user, input) => {
     const { threadId, clientId, text = null, imageUrl = null } = input;
-    const content = { threadId, clientId, text, imageUrl, senderId: user.id };
+    const payments = imageUrl && (await shield.paymentsInPhoto(user, imageUrl));
+    const content = { threadId, clientId, text, imageUrl, payments, senderId: user.id };
     const now = clock.now();
     const draft = { ...content, now, quietSince: shifted(now, -ALERT_GAP) };
     const stored = await (imageUrl ? appendWithImage(draft) : appendMessage(db, draft));
 
     if (stored) {
-      const { id, seq, sentAt, senderName, recipientId } = stored;
-      tell([user.id, recipientId], 'message:new', { ...content, id, seq, sentAt, senderName });
+      const { id, seq, sentAt, senderName, isSenderInRegister, recipientId } = stored;
+      await announce(recipientId, { ...content, id, seq, sentAt, senderName, isSenderInRegister });
       return { id, seq, sentAt };
     }
 

@@ -3,6 +3,7 @@ import { CONTEXT_TYPES } from '../../../rules/chat.js';
 import { links } from '../../../rules/links.js';
 import { forbidden, found } from '../core/errors.js';
 import { readCursor, toPage } from '../core/paging.js';
+import { withVerdicts } from '../shield/verdicts.js';
 import { contextsOf, sourceOf } from './contexts.js';
 import { lastMessagesOf, messagesAfter, messagesBefore } from './messageQueries.js';
 import * as queries from './queries.js';
@@ -11,8 +12,8 @@ import { closedRefusal, createSending } from './sending.js';
 const DIRECTIONS = { before: messagesBefore, after: messagesAfter };
 const historyCursor = z.tuple([z.enum(Object.keys(DIRECTIONS)), z.int32().min(0)]);
 
-const describe = async (db, threads) => {
-  const lastMessages = await lastMessagesOf(db, threads);
+const describe = async (db, user, threads) => {
+  const lastMessages = await withVerdicts(db, user.id, await lastMessagesOf(db, threads));
   const contexts = await contextsOf(db, threads);
   return threads.map((thread, index) => {
     const memberIds = [thread.userId, thread.other?.id ?? null];
@@ -26,7 +27,7 @@ const describe = async (db, threads) => {
 };
 
 const readThread = async (db, user, id) =>
-  (await describe(db, [found(await queries.findThread(db, user.id, id), 'chat')]))[0];
+  (await describe(db, user, [found(await queries.findThread(db, user.id, id), 'chat')]))[0];
 
 export const createChat = (parts) => {
   const { db, clock } = parts;
@@ -65,7 +66,7 @@ export const createChat = (parts) => {
 
     list: async (user, query) => {
       const page = await queries.pageOfThreads(db, user.id, query);
-      return { ...page, items: await describe(db, page.items) };
+      return { ...page, items: await describe(db, user, page.items) };
     },
 
     unread: (user) => queries.sumUnread(db, user.id),
@@ -77,7 +78,8 @@ export const createChat = (parts) => {
         readCursor(cursor, historyCursor) ??
         (afterSeq == null ? ['before', Infinity] : ['after', afterSeq]);
       const rows = await DIRECTIONS[direction](db, id, Math.min(seq, lastSeq + 1), limit + 1);
-      return toPage(rows, limit, (row) => [direction, row.seq]);
+      const page = toPage(rows, limit, (row) => [direction, row.seq]);
+      return { ...page, items: await withVerdicts(db, user.id, page.items) };
     },
 
     markRead: (user, id, upTo) =>

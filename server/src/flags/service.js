@@ -7,6 +7,7 @@ import * as queries from './queries.js';
  * - `find(db, id, reporter)`: `{authorId, title, text, photos, link}`, or nothing if the reporter
  *   cannot see it. Without a reporter it is for a moderator, so hidden content is found too.
  * - `lock(tx, id)`, if its own code also changes these cases, so that all take locks in one order
+ * - `setReported(tx, id, isReported)`, if moderators may see more of it while its case is open
  * - `hide(tx, id)`, if enough flags hide it; `restore(tx, id, note)` for when a moderator keeps it
  * - `takeDown(tx, id, reason)` for when a moderator does not
  */
@@ -25,6 +26,7 @@ export const createFlags = ({ clock, moderation, notifications, handedIn }) => (
       targetId,
       subjectId: authorId,
     });
+    await target.setReported?.(tx, targetId, true);
     const flag = await queries.insertFlag(tx, {
       caseId,
       targetType,
@@ -45,6 +47,7 @@ export const createFlags = ({ clock, moderation, notifications, handedIn }) => (
 
     decide: async (tx, { targetType, targetId, subjectId }, { approved, note }) => {
       const target = handedIn.flaggable[targetType];
+      await target.setReported?.(tx, targetId, false);
       if (approved) return target.restore?.(tx, targetId, note);
 
       await target.takeDown?.(tx, targetId, note);

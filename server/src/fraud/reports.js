@@ -2,6 +2,7 @@ import { identifiersOf, lackingToConfirm, REPORT_LIMIT } from '../../../rules/fr
 import { findPhones, findUpiIds, phoneOfUpiId } from '../../../rules/identifiers.js';
 import { links } from '../../../rules/links.js';
 import { invalid } from '../core/errors.js';
+import { tellTopics } from '../core/topics.js';
 import { keysOfName } from './names.js';
 import * as queries from './queries.js';
 
@@ -25,7 +26,7 @@ const assertConfirmable = (report, publicSummary) => {
 };
 
 export const createReports = (parts) => {
-  const { clock, allowances, accounts, media, moderation, notifications } = parts;
+  const { clock, allowances, accounts, media, moderation, notifications, handedIn } = parts;
 
   const tell = (tx, userId, notice) =>
     userId && notifications.send(tx, userId, { ...notice, link: links.myFraudReports });
@@ -37,20 +38,24 @@ export const createReports = (parts) => {
   const settle = async (tx, report, outcome) => {
     const { id: reportId, reporterId, name } = report;
     await queries.updateReport(tx, reportId, { ...outcome, decidedAt: clock.now() });
+    const identifiers = identifiersOf(report);
+    const userIds = (await queries.listUsersWithPhones(tx, identifiers)).map(({ id }) => id);
+    const announce = (isConfirmed) =>
+      tellTopics(handedIn.onRegisterChange, tx, { userIds, isConfirmed });
 
     if (outcome.status === 'dismissed') {
       await queries.deleteNameKeys(tx, reportId);
       const title = 'Your fraud report was dismissed';
       await tell(tx, reporterId, { title, body: outcome.dismissReason });
+      if (report.status === 'confirmed') await announce(false);
       return;
     }
 
-    const identifiers = identifiersOf(report);
     const keys = name ? keysOfName(name) : [];
     await queries.insertNameKeys(tx, { keys, identifier: identifiers[0], reportId });
     await tell(tx, reporterId, CONFIRMED);
-    for (const { id } of await queries.listUsersWithPhones(tx, identifiers))
-      await tell(tx, id, NAMED);
+    for (const id of userIds) await tell(tx, id, NAMED);
+    await announce(true);
   };
 
   /** Opens the case on a report or dispute, and shows its evidence to moderators alone. */

@@ -18,7 +18,7 @@ const MessageRow = ({ row, thread }) => (
     {row.startsDay && <Pill label={formatDay(row.sentAt)} style={styles.day} />}
     <Bubble row={row} byline={!row.isMine && !thread.other && DELETED_USER} />
     {row.status === 'failed' && <FailedActions entry={row.entry} />}
-    <MessageWarning message={row} />
+    <MessageWarning message={row} thread={thread} />
   </Stack>
 );
 

@@ -2,11 +2,11 @@ import { useBlocking } from '../../hooks/blocks';
 import { useSheet } from '../../hooks/sheet';
 import ChoiceSheet from '../common/ChoiceSheet';
 import IconButton from '../common/IconButton';
-import ReportSheet from '../flags/ReportSheet';
+import { useOpenReport } from './ThreadReporting';
 
-const ThreadMenu = ({ thread: { id, other, closedReason } }) => {
+const ThreadMenu = ({ thread: { other, closedReason } }) => {
   const menu = useSheet();
-  const report = useSheet();
+  const openReport = useOpenReport();
   const { block, unblock } = useBlocking();
   const isBlocked = closedReason === 'blocked_by_me';
 
@@ -16,7 +16,7 @@ const ThreadMenu = ({ thread: { id, other, closedReason } }) => {
       tone: 'caution',
       title: 'Report',
       detail: 'Ask a moderator to read this chat',
-      onPress: report.open,
+      onPress: openReport,
     },
     isBlocked && { icon: 'account-check-outline', title: 'Unblock', onPress: () => unblock(other) },
     other &&
@@ -33,7 +33,6 @@ const ThreadMenu = ({ thread: { id, other, closedReason } }) => {
     <>
       <IconButton icon="dots-vertical" label="Block or report" onPress={menu.open} />
       <ChoiceSheet title="This chat" choices={choices} {...menu.props} />
-      <ReportSheet targetType="thread" targetId={id} {...report.props} />
     </>
   );
 };

@@ -3,9 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import { AVAILABILITY, contextTitle, otherName, previewOf } from '../../../rules/chat';
 import { useOutbox } from '../../stores/outbox';
 import { useSession } from '../../stores/session';
-import { colors, radius, space } from '../../theme';
+import { colors, radius, space, tones } from '../../theme';
 import { formatClock, formatDay, latestRow } from '../../utils/chatRows';
 import CountBubble from '../common/CountBubble';
+import Icon from '../common/Icon';
 import Row from '../common/Row';
 import Stack from '../common/Stack';
 import Text from '../common/Text';
@@ -31,6 +32,7 @@ const ThreadRow = ({ thread }) => {
   const isUnread = unreadCount > 0;
   const subject = [stateOf(thread), contextTitle(thread)].filter(Boolean).join(' · ');
   const preview = previewOf(latest);
+  const warningColor = latest.verdict && tones[latest.verdict.risk].text;
   const spoken = [otherName(thread), subject, isUnread && `${unreadCount} unread`, preview];
 
   return (
@@ -57,7 +59,13 @@ const ThreadRow = ({ thread }) => {
         </Text>
         <Row gap={4} style={styles.preview}>
           {latest.isMine && <DeliveryMark status={latest.status} color={colors.muted} />}
-          <Text variant={isUnread ? 'label' : 'meta'} numberOfLines={1} style={styles.line}>
+          {warningColor && <Icon name="alert" size={16} color={warningColor} />}
+          <Text
+            variant={isUnread ? 'label' : 'meta'}
+            color={warningColor}
+            numberOfLines={1}
+            style={styles.line}
+          >
             {preview}
           </Text>
           <CountBubble count={unreadCount} />

@@ -5,8 +5,10 @@ import { BADGES } from '../../../rules/kyc';
 import ClosedNotice from '../../components/chat/ClosedNotice';
 import Composer from '../../components/chat/Composer';
 import PinnedSubject from '../../components/chat/PinnedSubject';
+import SenderWarning from '../../components/chat/SenderWarning';
 import ThreadMenu from '../../components/chat/ThreadMenu';
 import ThreadMessages from '../../components/chat/ThreadMessages';
+import ThreadReporting from '../../components/chat/ThreadReporting';
 import QueryView, { isGone } from '../../components/common/QueryView';
 import Screen from '../../components/common/Screen';
 import Stack from '../../components/common/Stack';
@@ -14,8 +16,9 @@ import Avatar from '../../components/people/Avatar';
 import { useParts } from '../../context/parts';
 import { useThread } from '../../hooks/chat';
 
-const standingOf = ({ other, closedReason }) => {
+const standingOf = ({ other, closedReason, isOtherInRegister }) => {
   if (closedReason === 'suspended') return 'Suspended';
+  if (isOtherInRegister) return 'Confirmed fraud report';
   return other && (BADGES[other.badge?.level] ?? 'Not verified');
 };
 
@@ -41,22 +44,29 @@ const ThreadScreen = ({ route }) => {
       keyboardVerticalOffset={-insets.bottom}
       style={styles.fill}
     >
-      <Screen
-        title={otherName(thread)}
-        subtitle={standingOf(thread)}
-        leading={
-          <Stack style={styles.avatar}>
-            <Avatar person={thread.other} size={40} />
-          </Stack>
-        }
-        actions={<ThreadMenu thread={thread} />}
-        footer={
-          thread.closedReason ? <ClosedNotice thread={thread} /> : <Composer threadId={thread.id} />
-        }
-      >
-        <PinnedSubject thread={thread} />
-        <ThreadMessages thread={thread} />
-      </Screen>
+      <ThreadReporting threadId={thread.id}>
+        <Screen
+          title={otherName(thread)}
+          subtitle={standingOf(thread)}
+          leading={
+            <Stack style={styles.avatar}>
+              <Avatar person={thread.other} size={40} />
+            </Stack>
+          }
+          actions={<ThreadMenu thread={thread} />}
+          footer={
+            thread.closedReason ? (
+              <ClosedNotice thread={thread} />
+            ) : (
+              <Composer threadId={thread.id} />
+            )
+          }
+        >
+          <PinnedSubject thread={thread} />
+          {thread.isOtherInRegister && <SenderWarning thread={thread} />}
+          <ThreadMessages thread={thread} />
+        </Screen>
+      </ThreadReporting>
     </KeyboardAvoidingView>
   );
 };
