@@ -71,6 +71,7 @@ const TOPICS = {
  * - `onLive`, `onEdit`: what follows when a listing or an item goes live, or is edited
  * - `onJoin`: what follows when a number gets an account
  * - `personal`: its part in exporting and deleting a person
+ * - `onCreate`, `onLive`, `onEdit`: what follows when a listing or item is made, goes live or is edited
  * - `onRegisterChange`: what follows when a report enters or leaves the fraud register
  */
 const CONTRIBUTIONS = [
@@ -81,6 +82,7 @@ const CONTRIBUTIONS = [
   'flaggable',
   'onBlock',
   'onSuspend',
+  'onCreate',
   'onLive',
   'onEdit',
   'onJoin',

@@ -1,8 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { paymentsIn } from '../../rules/paymentCodes.js';
 import { chatVerdict } from '../../rules/shield.js';
+import { paymentsIn } from '../../server/src/shield/paymentCodes.js';
+import { forAll } from '../support/forAll.js';
 
 test('a payment code is read in each form that UPI apps accept', () => {
   const amounts = {
@@ -33,11 +34,10 @@ test('other codes pay nobody', () => {
 });
 
 test('the warning gives the very amount that the code asks for', () => {
-  const holds = fc.property(fc.integer({ min: 1, max: 1e10 }), (paise) => {
+  forAll(fc.integer({ min: 1, max: 1e10 }), (paise) => {
     const payments = paymentsIn(`upi://pay?pa=ravi@ybl&am=${(paise / 100).toFixed(2)}`);
     const confirmed = { phones: [], upiIds: [] };
     const [{ message }] = chatVerdict({ patterns: [], confirmed, payments }).signals;
     assert.equal(Number(/₹(\S+)/.exec(message)[1].replaceAll(',', '')), paise / 100);
   });
-  fc.assert(holds, { seed: 1 });
 });

@@ -129,6 +129,7 @@ export const createPublishing = (parts, kind) => {
         updatedAt: now,
       });
       await attachPhotos(tx, record);
+      await tellTopics(parts.handedIn.onCreate, tx, { noun, record });
       if (!draft) await request(tx, record);
       return queries.find(tx, record.id);
     },

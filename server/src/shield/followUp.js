@@ -66,6 +66,9 @@ export const createFollowUp = (parts) => {
       tx.afterCommit(() => live.io.emit('register:changed'));
     },
 
+    holdNewVersion: (tx, { noun, record }) =>
+      queries.holdIfOwnerInRegister(tx, TABLES[noun], record.id, CONFIRMED),
+
     // It goes by the register as it is when the job runs, so jobs may repeat or change places.
     tellContacts: ({ userId }) =>
       db.transaction(async (tx) => {

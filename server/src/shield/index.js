@@ -2,10 +2,12 @@ import { createFollowUp } from './followUp.js';
 import { createScanner } from './scanner.js';
 
 export const shieldTopic = (parts) => {
-  const { onRegisterChange, tellContacts } = createFollowUp(parts);
+  const { onRegisterChange, holdNewVersion, tellContacts } = createFollowUp(parts);
   return {
     service: { paymentsInPhoto: createScanner(parts) },
     tasks: { tellContacts },
+    onCreate: { shield: holdNewVersion },
+    onEdit: { shield: holdNewVersion },
     onRegisterChange: { shield: onRegisterChange },
   };
 };

@@ -18,6 +18,11 @@ export const holdRecordsOf = (db, table, { userId, reason, now }) =>
     where owner_id = ${userId} and deleted_at is null
     returning id, status`);
 
+export const holdIfOwnerInRegister = (db, table, id, reason) =>
+  db.rows(sql`
+    update ${raw(table)} r set hold_reason = coalesce(hold_reason, ${reason})
+    from users u where r.id = ${id} and u.id = r.owner_id and ${isInRegister(sql`u.phone`)}`);
+
 export const replaceOpenReason = (db, userId, from, to) =>
   db.rows(sql`
     update moderation_cases set reasons = array_replace(reasons, ${from}, ${to})

@@ -1,8 +1,8 @@
 import { buffer } from 'node:stream/consumers';
 import { LRUCache } from 'lru-cache';
 import { Piscina } from 'piscina';
-import { paymentsIn } from '../../../rules/paymentCodes.js';
 import { MINUTE } from '../../../rules/time.js';
+import { paymentsIn } from './paymentCodes.js';
 
 const MAX_PAYMENTS = 4;
 

@@ -1,4 +1,4 @@
-import { parseUpiId } from './identifiers.js';
+import { parseUpiId } from '../../../rules/identifiers.js';
 
 const AMOUNT = /^\d{1,9}(?:\.\d{1,2})?$/;
 
