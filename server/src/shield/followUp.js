@@ -6,12 +6,14 @@ import { addJob } from '../core/jobs.js';
 import * as queries from './queries.js';
 
 const TABLES = { listing: 'listings', item: 'items' };
+const CHANGED = 'register:changed';
 const CONFIRMED = 'A fraud report on this account’s phone number was confirmed.';
 const CLEARED = 'This account’s phone number was in the fraud register, and has been cleared.';
 
 /** What follows for an account, and those who chatted with it, as its number enters or leaves. */
 export const createFollowUp = (parts) => {
   const { db, clock, live, accounts, media, moderation, notifications } = parts;
+  live.on(CHANGED, () => live.io.local.emit(CHANGED));
 
   const sendToReview = async (tx, userId) => {
     const hold = { userId, reason: CONFIRMED, now: clock.now() };
@@ -63,7 +65,7 @@ export const createFollowUp = (parts) => {
         }
         await addJob(tx, 'tellContacts', { userId });
       }
-      tx.afterCommit(() => live.io.emit('register:changed'));
+      tx.afterCommit(() => live.toNodes(CHANGED));
     },
 
     holdNewVersion: (tx, { noun, record }) =>
