@@ -68,7 +68,6 @@ const TOPICS = {
  * - `cases`: by kind, how a moderation case is shown and what its decision does
  * - `flaggable`: by target type, what reporting it does
  * - `onBlock`, `onSuspend`: what follows a block or a suspension, or its lifting
- * - `onLive`, `onEdit`: what follows when a listing or an item goes live, or is edited
  * - `onJoin`: what follows when a number gets an account
  * - `personal`: its part in exporting and deleting a person
  * - `onCreate`, `onLive`, `onEdit`: what follows when a listing or item is made, goes live or is edited
