@@ -3,7 +3,7 @@ import { execFileSync } from 'node:child_process';
 import { mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { tmpdir } from 'node:os';
-import { join, resolve } from 'node:path';
+import { join } from 'node:path';
 
 const ENTRIES = { android: '.', ios: '.', web: 'web' };
 const NOT_FOR_RELEASE = /^\/(dev|test|bench)\//;
@@ -15,7 +15,8 @@ const sourcesOfBundle = (platform, entry) => {
   const flags = ['--platform', platform, '--source-maps', '--output-dir', folder];
   // Hermes has no compiler for Linux on Arm.
   if (process.arch === 'arm64') flags.push('--no-bytecode');
-  execFileSync(process.execPath, [expo, 'export', resolve(entry), ...flags], {
+  execFileSync(process.execPath, [expo, 'export', ...flags], {
+    cwd: entry,
     stdio: ['ignore', 'ignore', 'inherit'],
   });
 
