@@ -68,6 +68,13 @@ export default [
   {
     files: [...APP, 'rules/**'],
     rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          name: 'date-fns',
+          message: 'Import each function by its own path, or all of them are bundled.',
+        },
+      ],
       'no-restricted-globals': ['error', { name: 'crypto', message: NOT_IN_HERMES }],
       'no-restricted-properties': [
         'error',

@@ -17,7 +17,12 @@ const asBanner = {
     body: `${code} is your Pakka code`,
     shownMs: 60_000,
   }),
-  push: ({ title, body }) => ({ icon: 'bell', title: `Dev push: ${title}`, body, shownMs: 5000 }),
+  push: ({ title, body }) => ({
+    icon: 'bell-outline',
+    title: `Dev push: ${title}`,
+    body,
+    shownMs: 5000,
+  }),
 };
 
 /** Shows what the SMS and push stand-ins were given, as a phone would. */

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { addMonths, startOfMonth } from 'date-fns';
+import { addMonths } from 'date-fns/addMonths';
+import { startOfMonth } from 'date-fns/startOfMonth';
 import { useWatch } from 'react-hook-form';
 import {
   agreementTerms,

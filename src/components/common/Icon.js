@@ -1,8 +1,15 @@
-import { MaterialDesignIcons } from '@react-native-vector-icons/material-design-icons/static';
+import { createIconSet } from '@react-native-vector-icons/common';
 import { colors } from '../../theme';
+import glyphs from '../../theme/dist/glyphs.json';
 
+const Glyph = createIconSet(glyphs, {
+  postScriptName: 'PakkaIcons',
+  fontFileName: 'PakkaIcons.ttf',
+});
+
+/** A Material Design icon. After naming one that is new to the app, run `npm run prepare`. */
 const Icon = ({ size = 20, color = colors.secondary, ...props }) => (
-  <MaterialDesignIcons aria-hidden size={size} color={color} {...props} />
+  <Glyph aria-hidden size={size} color={color} {...props} />
 );
 
 export default Icon;
