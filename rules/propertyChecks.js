@@ -16,7 +16,7 @@ export const isSamePlace = (one, other) =>
   PLACE.every((field) => spelling(one[field]) === spelling(other[field]));
 
 /** Whoever looks for a flatmate is seldom the owner, so only rentals are checked. */
-export const mayBeChecked = ({ kind }) => kind === 'rental';
+export const mayBeChecked = ({ kind, status }) => kind === 'rental' && status !== 'draft';
 
 const ANSWERS = new Map([
   ['true', true],
@@ -55,9 +55,9 @@ export const checkReply = z.object({
 
 export const latestCheckReply = z.object({ latest: checkReply.nullable() });
 
-/** What a moderator sees of a check. `name` is the landlord's, as on their verified ID. */
+/** What a moderator sees of a check. `ownerName` is as on their verified ID. */
 export const checkCaseReply = checkReply.extend({
-  name: z.string(),
+  ownerName: z.string(),
   title: z.string(),
   areaName: z.string(),
   documentPaths: z.array(z.string()),

@@ -65,13 +65,14 @@ const TOPICS = {
  * What a topic may hand in beside its `service` and `routes`, each as an object by name:
  * - `tasks`: queued jobs; `schedule`: cron patterns for those of them that recur
  * - `events`: socket events
- * - `cases`: by kind, how a moderation case is shown and what its decision does
+ * - `cases`: by kind or `kind/targetType`, how a moderation case is shown and what its decision does
  * - `flaggable`: by target type, what reporting it does
  * - `onBlock`, `onSuspend`: what follows a block or a suspension, or its lifting
  * - `onJoin`: what follows when a number gets an account
  * - `personal`: its part in exporting and deleting a person
- * - `onCreate`, `onLive`, `onEdit`: what follows when a listing or item is made, goes live or is edited
  * - `onRegisterChange`: what follows when a report enters or leaves the fraud register
+ * - `onLive`, `onEdit`, `onRemove`: what follows when a listing or an item goes live, is edited or deleted
+ * - `vetting`: the rules' own check of a listing or an item, beside the AI's
  */
 const CONTRIBUTIONS = [
   'tasks',
@@ -87,6 +88,8 @@ const CONTRIBUTIONS = [
   'onJoin',
   'personal',
   'onRegisterChange',
+  'onRemove',
+  'vetting',
 ];
 
 /** Gives `core` with every service added, and `handedIn`, which is complete once all are built. */

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { UNUSED_UPLOAD_LIFETIME } from '../../../rules/media.js';
 import { shifted } from '../../../rules/time.js';
 import { invalid, notFound, signedOut } from '../core/errors.js';
+import { takeFingerprint } from './fingerprint.js';
 import { renderSizes, SIZES } from './pictures.js';
 import * as queries from './queries.js';
 
@@ -9,7 +10,8 @@ const SWEEP_BATCH = 200;
 
 const fileKey = ({ id, purpose }, size) =>
   `${purpose}/${id.slice(0, 2)}/${id}${SIZES[size].suffix}`;
-const idOf = (url) => url.slice('/media/'.length);
+export const idOf = (url) => url.slice('/media/'.length);
+export const urlOf = (id) => `/media/${id}`;
 const forEachSize = (action) => Promise.all(Object.keys(SIZES).map(action));
 
 const maySee = (viewer, picture) => {
@@ -24,13 +26,17 @@ const maySee = (viewer, picture) => {
 
 export const createMedia = ({ db, disk, clock, audit }) => ({
   /** Decodes an upload. Slow, so it is done before any transaction begins. */
-  prepare: renderSizes,
+  prepare: async (bytes) => {
+    const sizes = await renderSizes(bytes);
+    return { ...sizes, fingerprint: await takeFingerprint(sizes.display) };
+  },
 
   store: async (tx, user, purpose, sizes) => {
     const picture = { id: randomUUID(), ownerId: user.id, purpose, createdAt: clock.now() };
-    await queries.insertMedia(tx, picture);
+    const fingerprint = purpose === 'photo' ? sizes.fingerprint : null;
+    await queries.insertMedia(tx, { ...picture, fingerprint });
     await forEachSize((size) => disk.put(fileKey(picture, size), sizes[size]));
-    return { url: `/media/${picture.id}` };
+    return { url: urlOf(picture.id) };
   },
 
   /**

@@ -5,6 +5,9 @@ import * as queries from './queries.js';
 export const ownCaseRefusal = () =>
   forbidden('own_case', 'Another moderator must decide your own case.');
 
+export const topicOf = ({ cases }, { kind, targetType }) =>
+  cases[`${kind}/${targetType}`] ?? cases[kind];
+
 // A moderator whom a report names must not learn who sent it.
 const AGAINST_VIEWER = { isOwn: true, subjectId: null, subjectName: null };
 
@@ -12,7 +15,7 @@ export const createReading = ({ db, clock, handedIn }) => {
   const viewerFor = ({ id }) => ({ moderatorId: id, now: clock.now() });
 
   const described = async (moderator, row) => {
-    const details = (await handedIn.cases[row.kind].describe(db, row)) ?? null;
+    const details = (await topicOf(handedIn, row).describe(db, row)) ?? null;
     const isNamed = details?.namedUserIds?.includes(moderator.id);
     const title = details && caseTitle(row.kind, details);
     return { ...row, details, title, ...(isNamed && AGAINST_VIEWER) };

@@ -3,7 +3,7 @@ import { conflict, found } from '../core/errors.js';
 import { createClaims } from './claims.js';
 import { isReported } from './personal.js';
 import * as queries from './queries.js';
-import { createReading, ownCaseRefusal } from './reading.js';
+import { createReading, ownCaseRefusal, topicOf } from './reading.js';
 import { createScreening } from './screening.js';
 
 /**
@@ -39,7 +39,7 @@ export const createModeration = (parts) => {
       db.transaction(async (tx) => {
         const pending = found(await queries.findCase(tx, caseId), 'case');
         if (pending.subjectId === moderator.id) throw ownCaseRefusal();
-        const topic = handedIn.cases[pending.kind];
+        const topic = topicOf(handedIn, pending);
         const approved = decision === 'approve';
         await topic.lock?.(tx, pending);
         const decided = await queries.closeCase(tx, caseId, {

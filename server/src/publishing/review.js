@@ -17,6 +17,7 @@ export const createReview = (parts, kind, queries) => {
       status: 'active',
       approvedVersion: record.version,
       holdReason: null,
+      findings: null,
       updatedAt: clock.now(),
     });
     await media.setAudience(tx, record.id, 'public');
@@ -39,6 +40,7 @@ export const createReview = (parts, kind, queries) => {
     const isWaiting = (record) => record?.status === IN_REVIEW && record.version === version;
     const submitted = await queries.find(db, id);
     if (!isWaiting(submitted)) return;
+    const findings = await handedIn.vetting.inspect(noun, submitted);
     const { verdict, reasons } = await moderation.screen(kind.textOf(submitted));
 
     await db.transaction(async (tx) => {
@@ -47,12 +49,16 @@ export const createReview = (parts, kind, queries) => {
       if (!isWaiting(record)) return;
       const doubts = [
         record.holdReason,
+        ...findings.map(({ reason }) => reason),
         // Pausing and resuming must not buy a second opinion from the AI.
         record.referredVersion === version && 'This same version was sent to a moderator before.',
       ].filter(Boolean);
       if (verdict === 'pass' && doubts.length === 0) return approve(tx, record, { quiet: true });
 
-      await queries.update(tx, id, { referredVersion: version });
+      await queries.update(tx, id, {
+        referredVersion: version,
+        findings: JSON.stringify(findings),
+      });
       await moderation.open(tx, {
         kind: noun,
         targetId: id,
@@ -72,7 +78,11 @@ export const createReview = (parts, kind, queries) => {
       [noun]: {
         lock: (tx, { targetId }) => queries.lock(tx, targetId),
 
-        describe: async (tx, { targetId }) => kind.ownReply.parse(await queries.find(tx, targetId)),
+        describe: async (tx, { targetId }) => {
+          const record = await queries.find(tx, targetId);
+          const findings = await handedIn.vetting.describe(record.findings ?? []);
+          return { ...kind.ownReply.parse(record), findings };
+        },
 
         decide: async (tx, { targetId }, { approved, note }) => {
           const record = await queries.lock(tx, targetId);

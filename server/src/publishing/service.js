@@ -146,6 +146,7 @@ export const createPublishing = (parts, kind) => {
         await queries.update(tx, id, { status: 'removed', deletedAt: clock.now() });
         await cancel(tx, record);
         await media.detach(tx, id);
+        await tellTopics(parts.handedIn.onRemove, tx, { noun, record });
       }),
   };
 };

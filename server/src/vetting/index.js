@@ -1,1 +1,3 @@
-export const vettingTopic = () => ({});
+import { createVetting } from './service.js';
+
+export const vettingTopic = (parts) => ({ vetting: createVetting(parts) });
