@@ -21,6 +21,7 @@ const DEEDS = {
 
 const DECIDED = {
   kyc: { approve: 'Verification approved', reject: 'Verification rejected' },
+  property_check: { approve: 'Property verified', reject: 'Property document rejected' },
   listing: { approve: 'Listing approved', reject: 'Listing rejected' },
   item: { approve: 'Item approved', reject: 'Item rejected' },
   post: { approve: 'Post kept', reject: 'Post taken down' },

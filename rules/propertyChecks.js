@@ -18,6 +18,9 @@ export const isSamePlace = (one, other) =>
 /** Whoever looks for a flatmate is seldom the owner, so only rentals are checked. */
 export const mayBeChecked = ({ kind, status }) => kind === 'rental' && status !== 'draft';
 
+/** Whether a document may follow a listing's latest check, which may be null. */
+export const takesDocument = (check) => !['pending', 'approved'].includes(check?.status);
+
 const ANSWERS = new Map([
   ['true', true],
   ['false', false],

@@ -5,10 +5,10 @@ import { rooms } from './support/journeys.js';
 import { checkScreen } from './support/screens.js';
 import { choose, fill, pickArea, see, seeNo, shown, tap } from './support/steps.js';
 
-const roomPhotoOf = async (owner) =>
+const roomPhotoOf = async (owner, seed) =>
   owner.upload(
     'photo',
-    await sharp(Buffer.from(rooms(1)[0]))
+    await sharp(Buffer.from(rooms(1, seed)[0]))
       .jpeg()
       .toBuffer(),
   );
@@ -19,7 +19,7 @@ test('a seeker filters, sorts, pages, saves and shares', async ({ server, openAp
     ['Leela Pai', 32000],
   ]) {
     const owner = await server.landlord(name);
-    const photos = [await roomPhotoOf(owner)];
+    const photos = [await roomPhotoOf(owner, name)];
     const rents = Array.from({ length: 12 }, (_, step) => firstRent + step * 1000);
     await Promise.all(
       rents.map((rent) =>

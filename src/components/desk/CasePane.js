@@ -14,6 +14,7 @@ import Stack from '../common/Stack';
 import StateMessage from '../common/StateMessage';
 import Text from '../common/Text';
 import { caseTypeOf } from './cases';
+import Finding from './cases/Finding';
 import DecisionBar from './DecisionBar';
 import Dossier from './Dossier';
 import FlagGroups from './FlagGroups';
@@ -28,8 +29,12 @@ const whyNotMine = ({ data, error }) => {
 const takeFocus = (node) => node?.focus();
 
 const OpenCase = ({ theCase, ...actions }) => {
-  const { title, openedAt, heldBy, reasons, details, flags, subjectId } = theCase;
+  const { title, openedAt, heldBy, details, flags, subjectId } = theCase;
   const { name, icon, tone, subject, Evidence } = caseTypeOf(theCase);
+  const findings = details?.findings ?? [];
+  const reasons = theCase.reasons.filter(
+    (given) => !findings.some(({ reason }) => reason === given),
+  );
   const hasAside = useDeskColumns() > 2;
 
   const background = (
@@ -69,6 +74,9 @@ const OpenCase = ({ theCase, ...actions }) => {
               message={reasons.join('\n')}
             />
           )}
+          {findings.map((finding) => (
+            <Finding key={finding.code} finding={finding} />
+          ))}
           {details ? (
             <Evidence details={details} subjectId={subjectId} />
           ) : (

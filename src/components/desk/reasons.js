@@ -7,18 +7,26 @@ export const REASONS = {
     'Your Aadhaar number is showing. Send a masked Aadhaar, or another ID.',
     'Your property document must show your name and the address.',
   ],
+  propertyCheck: [
+    "The address on the document is not this listing's street address.",
+    "The document is not in your name. Add the owner's authorisation letter.",
+    'We could not read the document. Retake it in good light, with the whole page showing.',
+    'The bill is too old. Send one from the last three months.',
+  ],
   listing: [
     'Do not ask for money before a visit.',
     'Pakka is for owners and flatmates. Brokers and brokerage are not allowed.',
     'A home cannot be refused by religion or caste. Remove that condition.',
     'The photos must be your own, and of this home.',
     'The rent or the details are misleading.',
+    'It names a phone number or UPI ID that has been used in a fraud.',
   ],
   item: [
     'Do not ask for payment before the buyer has seen the item.',
     'This cannot be sold on Pakka.',
     'The photos must be your own, and of this item.',
     'The price or the condition is misleading.',
+    'It names a phone number or UPI ID that has been used in a fraud.',
   ],
   words: [
     'It is advertising or spam.',

@@ -125,7 +125,7 @@ const ListingForm = ({ listing, kind = listing.kind }) => {
           form={form}
           name="address"
           label="Street address"
-          hint="Only you and our moderators see this."
+          hint={`Only you and our moderators see this.${listing?.propertyVerifiedOn ? ' Changing it or the locality removes the verified badge.' : ''}`}
           optional
         />
       </Section>

@@ -1,1 +1,5 @@
-export const propertyCheckScreens = [];
+import PropertyCheckScreen from './PropertyCheckScreen';
+
+export const propertyCheckScreens = [
+  { name: 'PropertyCheck', component: PropertyCheckScreen, path: 'listing/:id/verify' },
+];

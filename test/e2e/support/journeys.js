@@ -1,10 +1,10 @@
 import { drawDocument, drawPortrait, drawRoom } from '../../../dev/art/index.js';
 import { addPhotos, choose, fill, pickArea, see, tap } from './steps.js';
 
-export const rooms = (count) =>
+export const rooms = (count, seed = 7) =>
   ['living', 'bedroom', 'kitchen']
     .slice(0, count)
-    .map((scene) => drawRoom({ scene, furnishing: 'full', seed: 7 }));
+    .map((scene) => drawRoom({ scene, furnishing: 'full', seed }));
 
 /** From the first screen. `codeFor(phone)` reads the text that was sent. */
 export const signIn = async (page, phone, codeFor) => {

@@ -6,6 +6,7 @@ import FraudEvidence from './FraudEvidence';
 import ItemEvidence from './ItemEvidence';
 import KycEvidence from './KycEvidence';
 import ListingEvidence from './ListingEvidence';
+import PropertyCheckEvidence from './PropertyCheckEvidence';
 
 const refusal = (title, outcome, reasons) => ({
   title,
@@ -52,6 +53,12 @@ const CASE_TYPES = {
       icon: 'card-account-details-outline',
       subject: 'Applicant',
       Evidence: KycEvidence,
+    }),
+    property_check: submitted(REASONS.propertyCheck, {
+      name: 'Property check',
+      icon: 'shield-home-outline',
+      subject: 'Owner',
+      Evidence: PropertyCheckEvidence,
     }),
   },
   listing: {
