@@ -71,7 +71,7 @@ const TOPICS = {
  * - `onJoin`: what follows when a number gets an account
  * - `personal`: its part in exporting and deleting a person
  * - `onRegisterChange`: what follows when a report enters or leaves the fraud register
- * - `onLive`, `onEdit`, `onRemove`: what follows when a listing or an item goes live, is edited or deleted
+ * - `onRemove`: what follows when its owner deletes a listing or an item
  * - `vetting`: the rules' own check of a listing or an item, beside the AI's
  */
 const CONTRIBUTIONS = [
