@@ -7,6 +7,7 @@ import {
   optional,
   rupees,
   setOf,
+  timestamp,
   uuid,
   wholeNumber,
 } from './fields.js';
@@ -163,4 +164,5 @@ export const listingReply = publishedReply.extend({
 export const ownListingReply = listingReply.extend({
   address: z.string().nullish(),
   rejectReason: z.string().nullish(),
+  availabilityAskedAt: timestamp.nullish(),
 });

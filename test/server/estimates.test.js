@@ -126,6 +126,7 @@ test('demand follows the threads of 30 days, and comparables the listings of 90'
   };
   assert.deepEqual(await afterDays(29), ['medium', 2]);
   assert.deepEqual(await afterDays(2), ['low', 2]);
+  for (const { id } of listings) await ok(owner.post(`/listings/${id}/confirm`));
   assert.deepEqual(await afterDays(58), ['low', 2]);
   assert.deepEqual(await afterDays(2), ['low', 0]);
 });

@@ -1,1 +1,15 @@
-export const availabilityTopic = () => ({});
+import { availabilityRoutes } from './routes.js';
+import { createAvailability } from './service.js';
+
+export const availabilityTopic = (parts) => {
+  const service = createAvailability(parts);
+  return {
+    service,
+    routes: availabilityRoutes,
+    tasks: { checkAvailability: service.checkAll },
+    schedule: { checkAvailability: '20 * * * *' },
+    onLive: {
+      availability: (tx, { noun, record }) => noun === 'listing' && service.restart(tx, record),
+    },
+  };
+};

@@ -63,7 +63,7 @@ export const createPublishing = (parts, kind) => {
     }
     if (COUNTED_STATUSES.includes(status)) await assertMayPublish(tx, owner, changed);
 
-    await queries.update(tx, record.id, {
+    const moved = await queries.update(tx, record.id, {
       ...changes,
       status,
       rejectReason: null,
@@ -71,9 +71,8 @@ export const createPublishing = (parts, kind) => {
     });
     await cancel(tx, record);
     if (status === IN_REVIEW) await request(tx, changed);
-    const moved = await queries.find(tx, record.id);
     if (status === 'active') await tellTopics(parts.handedIn.onLive, tx, { noun, record: moved });
-    return moved;
+    return queries.find(tx, record.id);
   };
 
   const edit = async (tx, owner, record, changes) => {
@@ -107,6 +106,7 @@ export const createPublishing = (parts, kind) => {
     /** Whatever its state and whoever asks: for other topics, never for a reply. */
     find: queries.find,
     findReadable: queries.findReadable,
+    asOwner,
 
     read: async (viewer, id) => {
       const record = found(await queries.findReadable(db, viewer, id), noun);

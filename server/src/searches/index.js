@@ -1,1 +1,13 @@
-export const searchesTopic = () => ({});
+import { createAlerts } from './alerts.js';
+import { searchRoutes } from './routes.js';
+import { createSearches } from './service.js';
+
+export const searchesTopic = (parts) => {
+  const { announce, alertSeekers } = createAlerts(parts);
+  return {
+    service: { ...createSearches(parts), announce },
+    routes: searchRoutes,
+    tasks: { alertSeekers },
+    onLive: { searches: (tx, { noun, record }) => noun === 'listing' && announce(tx, record) },
+  };
+};

@@ -1,0 +1,28 @@
+import * as z from 'zod';
+import { estimateReply } from './estimates.js';
+import { oneOf } from './fields.js';
+
+export const RENT_MARKS = {
+  far_below: 'Far below the usual range',
+  below: 'Below the usual range',
+  within: 'Within the usual range',
+  above: 'Above the usual range',
+};
+
+/** Where a rent lies on its area's range. Under half of the median is how scams are baited. */
+export const rentMarkOf = (rent, { low, median, high }) => {
+  if (rent > high) return 'above';
+  if (rent >= low) return 'within';
+  return rent < median / 2 ? 'far_below' : 'below';
+};
+
+/** A flatmate pays a share, which the rents of whole homes say nothing about. */
+export const hasRentRange = ({ kind }) => kind === 'rental';
+
+export const fairRentReply = z.object({
+  range: estimateReply
+    .pick({ low: true, median: true, high: true, comparables: true })
+    .nullable()
+    .meta({ description: 'Null for a flatmate listing, or with too few comparables' }),
+  mark: oneOf(RENT_MARKS).nullable(),
+});
