@@ -13,6 +13,7 @@ import { LASTING_MESSAGE, liveWholeLife, MARK, NAME, OTHERS_SECRET } from '../su
 const IMPERSONAL = {
   ads: "The operator's banners",
   area_scores: 'Sums for each area',
+  first_photo_keys: 'The index of first_photos, whose rows take their keys with them',
   fraud_names: 'Spellings of the names in confirmed entries, which stay',
   migrations: 'The names of migrations',
   'graphile_worker.migrations': "The queue's own migrations",

@@ -7,6 +7,7 @@ import { postItem } from './items.js';
 import { KHARADI, postListing } from './listings.js';
 import { emptyCell, fileReport, writePost } from './neighbourhood.js';
 import { addProperty, fileRequest, invite, moveIn, setStatus } from './tenancy.js';
+import { roomPicture, showing } from './vetting.js';
 
 export const NAME = 'Zubin Quorawala';
 /** In everything that the person writes which must go with them. */
@@ -28,10 +29,13 @@ const flag = (person, targetType, { id }, words) =>
 
 const publish = async ({ server, person, other, othersListing }) => {
   const listing = await postListing(server, person, {
+    ...(await showing(person, roomPicture(NAME))),
     description: marked('Bright flat.'),
     address: marked('Flat 9, Palm Court, Kharadi'),
   });
   await ok(person.patch(`/listings/${listing.id}`, { rent: 26000 }));
+  const papers = { documentPaths: [await person.upload('kyc')], consent: true };
+  await ok(person.post(`/listings/${listing.id}/property-check`, papers));
   const item = await postItem(server, person, { title: marked('Fridge') });
   await ok(other.put(`/me/saved/${listing.id}`));
   await ok(person.put(`/me/saved/${othersListing.id}`));
