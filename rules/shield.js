@@ -8,8 +8,7 @@ export const RECENT_CONTACT = 30 * DAY;
 
 export const CONFIRMED_SENDER = {
   code: 'confirmed_sender',
-  message:
-    'Our moderators confirmed a fraud report on this account’s phone number. Do not pay them or share any code.',
+  message: 'Our moderators confirmed a fraud report on this account’s phone number. Do not pay.',
 };
 
 const formatAmount = (amount) =>
@@ -46,6 +45,6 @@ export const chatVerdict = ({ patterns, confirmed, payments, isSenderInRegister 
 
 /** By risk, what stands for a message in a push or a list, where its warning cannot go with it. */
 export const GUARDED_PREVIEWS = {
-  caution: 'Take care: read our warning before you pay or reply.',
-  danger: 'Do not pay: this is linked to a confirmed fraud.',
+  caution: 'Read our warning before you pay',
+  danger: 'Do not pay: linked to known fraud',
 };

@@ -27,7 +27,9 @@ export const personalChat = ({ live }) => ({
     sql`
       delete from threads
       where id in (select id from ${seats} t where user_id = ${id} and other_id is null)`,
-    sql`update messages set image_url = null where sender_id = ${id} and image_url is not null`,
+    sql`
+      update messages set image_url = null, payments = null
+      where sender_id = ${id} and image_url is not null`,
     sql`update threads set context_id = id where owner_id = ${id}`,
   ]),
 });
