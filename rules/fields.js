@@ -1,7 +1,7 @@
 // The building blocks of every input schema. Each takes a value as a form, a query string or a
 // JSON body gives it, and answers bad input with a sentence for the user.
 import * as z from 'zod';
-import { centreOf, INDIA_BOUNDS, isInIndia } from './geo.js';
+import { INDIA_BOUNDS, touchesIndia } from './geo.js';
 import { formatRupees, groupDigits, parseAmount } from './money.js';
 import { parsePhone } from './phone.js';
 import { asciiDigits, cleanLine, cleanText, counted } from './text.js';
@@ -70,8 +70,8 @@ const geohashOfLength = (min, max) =>
     .trim()
     .toLowerCase()
     .regex(new RegExp(`^[0-9b-hjkmnp-z]{${min},${max}}$`), { error: NO_AREA, abort: true })
-    .refine((hash) => isInIndia(centreOf(hash)), NO_AREA);
-export const geohash = geohashOfLength(4, 12);
+    .refine(touchesIndia, NO_AREA);
+export const geohash = geohashOfLength(1, 64);
 export const areaKey = geohashOfLength(6, 6);
 
 export const UPLOAD_URL = /^\/media\/[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;

@@ -60,3 +60,11 @@ export const isInIndia = ({ lat, lon }) =>
   lat <= INDIA_BOUNDS.north &&
   lon >= INDIA_BOUNDS.west &&
   lon <= INDIA_BOUNDS.east;
+
+export const touchesIndia = (geohash) => {
+  const [south, west, north, east] = ngeohash.decode_bbox(geohash);
+  return isInIndia({
+    lat: clamp(INDIA_BOUNDS.south, south, north),
+    lon: clamp(INDIA_BOUNDS.west, west, east),
+  });
+};

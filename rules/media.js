@@ -13,6 +13,7 @@ export const PURPOSES = {
 export const MAX_UPLOAD_MB = 8;
 export const MAX_UPLOAD_BYTES = MAX_UPLOAD_MB * 1024 * 1024;
 export const MAX_UPLOAD_MEGAPIXELS = 110;
+export const MAX_UPLOAD_SIDE = 25_000;
 /** The longer side of a stored picture, in pixels. */
 export const DISPLAY_SIDE = 1600;
 export const UNUSED_UPLOAD_LIFETIME = 7 * DAY;

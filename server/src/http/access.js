@@ -1,4 +1,5 @@
-import { forbidden, signedOut } from '../core/errors.js';
+import { forbidden, notFound, signedOut } from '../core/errors.js';
+import { networkOf } from './addresses.js';
 
 const bearerOf = ({ headers }) => /^Bearer (.+)$/i.exec(headers.authorization ?? '')?.[1];
 
@@ -13,33 +14,49 @@ export const assertHasProfile = (user) => {
     throw forbidden('profile_required', 'Finish setting up your profile first.');
 };
 
-/** What each value of a route's `config.access` asks of a signed-in user. */
-const CHECKS = {
-  account: () => {},
-  newcomer: assertNotSuspended,
-  member: (user, request) => {
-    assertNotSuspended(user);
-    if (!isRead(request)) assertHasProfile(user);
+/** The values of a route's `config.access`. Those with a `check` need a signed-in user. */
+export const ACCESS = {
+  open: { who: 'anyone' },
+  optional: { who: 'anyone, and a token may show more' },
+  account: { who: 'anyone signed in, even if suspended', check: () => {} },
+  newcomer: { who: 'users, even with no profile yet', check: assertNotSuspended },
+  member: {
+    who: 'users',
+    check: (user, request) => {
+      assertNotSuspended(user);
+      if (!isRead(request)) assertHasProfile(user);
+    },
   },
-  moderator: (user) => {
-    assertNotSuspended(user);
-    if (!user.isModerator) throw forbidden('moderators_only', 'Only moderators can do this.');
+  moderator: {
+    who: 'moderators',
+    check: (user) => {
+      assertNotSuspended(user);
+      if (!user.isModerator) throw forbidden('moderators_only', 'Only moderators can do this.');
+    },
   },
 };
 
+export const needsToken = ({ config }) => 'check' in ACCESS[config?.access ?? 'member'];
+
 /**
  * Sets `request.user`, and holds each route to its `config.access` (`member` unless it says
- * otherwise) and `config.rate`. `open` routes take no token; `optional` ones use it if it is good.
+ * otherwise) and `config.rate`. A call counts towards a rate even if it is then refused.
  */
 export const guardRoutes = ({ sessions, rates }) => {
   return async (request) => {
     const { access = request.is404 ? 'open' : 'member', rate } = request.routeOptions.config;
+    const { check } = ACCESS[access];
     const token = access !== 'open' && bearerOf(request);
-    request.user = token ? await sessions.identify(token) : null;
+    const user = token ? await sessions.identify(token) : null;
+    request.user = user;
 
-    if (!(access in CHECKS)) return rates.count('open', request.user?.id ?? request.ip);
-    if (!request.user) throw signedOut();
-    CHECKS[access](request.user, request);
-    return rates.count(rate ?? (isRead(request) ? 'read' : 'write'), request.user.id);
+    if (check && user) {
+      await rates.count(rate ?? (isRead(request) ? 'read' : 'write'), user.id);
+      return check(user, request);
+    }
+    await rates.count('open', user?.id ?? networkOf(request.ip));
+    if (check) throw signedOut();
+    // Refused here, so that no body is read for it.
+    if (request.is404) throw notFound('address');
   };
 };

@@ -2,34 +2,30 @@ import compress from '@fastify/compress';
 import cors from '@fastify/cors';
 import swagger from '@fastify/swagger';
 import Fastify, { LogController } from 'fastify';
-import { jsonSchemaTransform } from 'fastify-type-provider-zod';
-import helmet from 'helmet';
 import * as z from 'zod';
-import { asRefusal, notFound, validated } from '../core/errors.js';
+import { MINUTE, SECOND } from '../../../rules/time.js';
+import { notFound, validated } from '../core/errors.js';
 import { guardRoutes } from './access.js';
+import { limitBodies, MAX_BODY_BYTES } from './bodies.js';
 import { serveBrowserBuild } from './browserBuild.js';
+import { joinUntilAnswered, openCrowd } from './crowds.js';
+import { addSafetyHeaders } from './headers.js';
+import { DOCUMENT } from './openapi.js';
+import { refuseConnection, sendRefusal } from './refusals.js';
 
-const MAX_BODY_BYTES = 512 * 1024;
+const PATIENCE = {
+  // Longer than the app itself waits for an upload.
+  requestTimeout: 2.5 * MINUTE,
+  connectionTimeout: 3 * MINUTE,
+  http: { headersTimeout: 20 * SECOND, connectionsCheckingInterval: SECOND },
+};
+
 // Up to this size, zipping a reply in one call costs less than setting up a stream for it.
 const PAGE_BYTES = 64 * 1024;
 
 const idempotencyHeader = z.object({
   'idempotency-key': z.string().max(200, 'Keep the key to 200 characters.').optional(),
 });
-
-const OPENAPI = {
-  openapi: '3.1.0',
-  info: { title: 'Pakka', version: '1' },
-  components: { securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } } },
-  security: [{ bearer: [] }],
-};
-
-const sendRefusal = (error, request, reply) => {
-  const refusal = asRefusal(error);
-  if (refusal.status >= 500 && refusal !== error) request.log.error({ err: error }, 'failed');
-  if (refusal.retryAfter) reply.header('retry-after', refusal.retryAfter);
-  reply.code(refusal.status).send(refusal.toJSON());
-};
 
 // Only what a route's reply schema lists leaves the server. It is compiled when first needed.
 const replyWriter = ({ schema }) => {
@@ -45,7 +41,10 @@ export const createApi = async (parts) => {
     logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: MAX_BODY_BYTES,
     trustProxy: settings.trustProxy,
-    frameworkErrors: sendRefusal,
+    frameworkErrors: (error, request, reply) =>
+      addSafetyHeaders(request, reply, () => sendRefusal(error, request, reply)),
+    clientErrorHandler: refuseConnection,
+    ...PATIENCE,
   });
 
   api.setValidatorCompiler(({ schema }) => (input) => ({ value: validated(schema, input ?? {}) }));
@@ -66,22 +65,14 @@ export const createApi = async (parts) => {
     return this.code(204).send();
   });
 
-  // Built once. Fastify's plugin for it reads these settings anew on every request.
-  const addSafetyHeaders = helmet({
-    crossOriginResourcePolicy: { policy: 'cross-origin' },
-    contentSecurityPolicy: {
-      directives: {
-        imgSrc: ["'self'", 'data:', 'blob:'],
-        connectSrc: ["'self'", 'data:', 'blob:'],
-        fontSrc: ["'self'"],
-        styleSrc: ["'self'", "'unsafe-inline'"],
-        upgradeInsecureRequests: null,
-      },
-    },
+  /** Answers with what `make()` gives, when it is too large for a node to make several at once. */
+  const documents = openCrowd('documents');
+  api.decorateReply('inTurn', function inTurn(make) {
+    return joinUntilAnswered(documents, this)(make);
   });
-  api.addHook('onRequest', (request, reply, done) =>
-    addSafetyHeaders(request.raw, reply.raw, done),
-  );
+
+  limitBodies(api);
+  api.addHook('onRequest', addSafetyHeaders);
   if (settings.corsOrigins) {
     await api.register(cors, {
       origin: settings.corsOrigins,
@@ -95,7 +86,7 @@ export const createApi = async (parts) => {
     globalDecompression: false,
     syncThreshold: PAGE_BYTES,
   });
-  await api.register(swagger, { openapi: OPENAPI, transform: jsonSchemaTransform });
+  await api.register(swagger, DOCUMENT);
 
   api.addHook('onRequest', guardRoutes(parts));
   api.addHook('onResponse', (request, reply, done) => {

@@ -8,18 +8,28 @@ import {
   uploadReply,
 } from '../../../rules/media.js';
 import { invalid, tooLarge } from '../core/errors.js';
+import { joinUntilAnswered, openCrowd } from '../http/crowds.js';
+import { withSpool } from './spool.js';
 
-const readFile = async (request) => {
+const LIMITS = { fileSize: MAX_UPLOAD_BYTES, files: 1, fields: 5, fieldSize: 1024, parts: 6 };
+const FORM_BYTES = 64 * 1024;
+
+const tooHeavy = () => tooLarge(`A photo can be at most ${MAX_UPLOAD_MB} MB.`);
+
+async function* chunksOfFile(request) {
   try {
-    return await (await request.file()).toBuffer();
+    const { file } = await request.file();
+    file.once('limit', () => file.destroy(tooHeavy()));
+    yield* file;
   } catch (error) {
-    if (error.statusCode === 413) throw tooLarge(`A photo can be at most ${MAX_UPLOAD_MB} MB.`);
+    if (error.status === 413) throw error;
     throw invalid({ file: 'Send the photo as the multipart field "file".' });
   }
-};
+}
 
 export const mediaRoutes = async (api, { media }) => {
-  await api.register(multipart, { limits: { fileSize: MAX_UPLOAD_BYTES, files: 1, fields: 5 } });
+  await api.register(multipart, { limits: LIMITS });
+  const uploads = openCrowd('uploads');
 
   api.post(
     '/media',
@@ -33,7 +43,12 @@ export const mediaRoutes = async (api, { media }) => {
       },
     },
     async (request, reply) => {
-      const sizes = await media.prepare(await readFile(request));
+      if (request.headers['content-length'] > MAX_UPLOAD_BYTES + FORM_BYTES) throw tooHeavy();
+      const inTurn = joinUntilAnswered(uploads, reply);
+      const sizes = await withSpool(async (spool) => {
+        await spool.write(chunksOfFile(request));
+        return inTurn(async () => media.prepare(await spool.read()));
+      });
       return reply.created((tx) => media.store(tx, request.user, request.query.purpose, sizes));
     },
   );
