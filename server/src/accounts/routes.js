@@ -6,6 +6,7 @@ import {
   profileChanges,
   signInReply,
 } from '../../../rules/accounts.js';
+import { networkOf } from '../http/addresses.js';
 
 export const accountRoutes = async (api, { accounts }) => {
   api.post(
@@ -14,7 +15,7 @@ export const accountRoutes = async (api, { accounts }) => {
       config: { access: 'open' },
       schema: { summary: 'Text a code', body: codeRequestInput, response: { 200: codeSentReply } },
     },
-    ({ body, ip }) => accounts.sendCode(body.phone, ip),
+    ({ body, ip }) => accounts.sendCode(body.phone, networkOf(ip)),
   );
 
   api.post(

@@ -47,7 +47,7 @@ export const agreementRoutes = async (api, { agreements }) => {
         response: { 200: pageOf(agreementReply) },
       },
     },
-    ({ user, query }) => agreements.list(user, query),
+    ({ user, query }, reply) => reply.inTurn(() => agreements.list(user, query)),
   );
 
   api.get(
@@ -73,11 +73,12 @@ export const agreementRoutes = async (api, { agreements }) => {
       `/agreements/:id/${format}`,
       { config: costly, schema: { summary: `A copy to share, as ${mimeType}`, params: idParams } },
       async ({ user, params }, reply) => {
-        const { fileName, content } = await agreements.copy(user, params.id, format);
+        const { fileName, content } = await reply.inTurn(() =>
+          agreements.copy(user, params.id, format),
+        );
         reply.headers({
           'content-type': typeof content === 'string' ? `${mimeType}; charset=utf-8` : mimeType,
           'content-disposition': `attachment; filename*=UTF-8''${encodeURIComponent(fileName)}`,
-          'cache-control': 'no-store',
         });
         return content;
       },

@@ -3,7 +3,15 @@ import { MINUTE, SECOND } from '../../../rules/time.js';
 import { tooOften } from './errors.js';
 
 /** Calls a minute: for one user, or for one address before signing in. */
-export const RATES = { read: 1200, write: 300, upload: 120, search: 90, socket: 600, open: 6000, connect: 12_000 };
+export const RATES = {
+  read: 1200,
+  write: 300,
+  upload: 120,
+  search: 90,
+  socket: 600,
+  open: 6000,
+  connect: 12_000,
+};
 
 /** Ordinary request rates, counted in this node's memory. */
 export const createRates = ({ clock }) => {

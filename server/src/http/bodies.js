@@ -24,7 +24,8 @@ const assertPlain = (json) => {
     else if (character === ',') values += 1;
 
     if (depth > MAX_DEPTH) throw invalid({ body: `A request can nest ${MAX_DEPTH} levels deep.` });
-    if (values > MAX_VALUES) throw tooLarge(`A request can hold ${groupDigits(MAX_VALUES)} values.`);
+    if (values > MAX_VALUES)
+      throw tooLarge(`A request can hold ${groupDigits(MAX_VALUES)} values.`);
   }
 };
 

@@ -56,18 +56,18 @@ export const renderSizes = async (bytes) => {
       .metadata()
       .catch(() => null));
   if (!header || !PHOTO_FORMATS.includes(header.format) || header.compression === 'hevc') {
- throw unreadable();
-}
+    throw unreadable();
+  }
   assertWithinLimits(header);
 
   const decode = () =>
     upload()
-    .autoOrient()
-    .resize(within(DISPLAY_SIDE))
-    .flatten({ background: 'white' })
-    .jpeg({ quality: 82 })
-    .toBuffer()
-    .catch(() => Promise.reject(unreadable()));
+      .autoOrient()
+      .resize(within(DISPLAY_SIDE))
+      .flatten({ background: 'white' })
+      .jpeg({ quality: 82 })
+      .toBuffer()
+      .catch(() => Promise.reject(unreadable()));
   const isHeavy = decodingBytes(header) > HEAVY_DECODING_BYTES;
   const display = await (isHeavy ? oneAtATime(decode) : decode());
   const thumb = await sharp(display)

@@ -10,10 +10,7 @@ export const privacyRoutes = async (api, { privacy, settings }) => {
   api.get(
     '/me/export',
     { config, schema: { summary: 'All my data', response: { 200: exportReply } } },
-    ({ user }, reply) => {
-      reply.header('cache-control', 'no-store');
-      return privacy.exportData(user);
-    },
+    ({ user }, reply) => reply.inTurn(() => privacy.exportData(user)),
   );
 
   api.get(
