@@ -18,11 +18,11 @@ export const colors = {
   scrim: 'rgba(15, 23, 42, 0.6)',
 };
 
-/** Fill, border and text colours for notices, pills and icon discs. */
+/** Fill, border and text colours for notices, pills and icon discs. A chart's `stroke` is brighter. */
 export const tones = {
   neutral: { fill: colors.chip, border: colors.border, text: colors.body },
   info: { fill: colors.brandFaint, border: '#bae6fd', text: colors.action },
-  caution: { fill: '#fffbeb', border: '#fde68a', text: '#92400e' },
+  caution: { fill: '#fffbeb', border: '#fde68a', text: '#92400e', stroke: '#d97706' },
   danger: { fill: '#fef2f2', border: '#fecaca', text: colors.danger },
   verified: { fill: '#f0fdf4', border: '#bbf7d0', text: '#166534' },
 };

@@ -11,7 +11,7 @@ const SIDES = { sm: 60, lg: 112 };
 
 const ScoreRing = ({ score, size = 'lg' }) => {
   const side = SIDES[size];
-  const { text } = tones[toneOfScore(score)];
+  const { text, stroke = text } = tones[toneOfScore(score)];
   return (
     <View
       role="img"
@@ -23,7 +23,7 @@ const ScoreRing = ({ score, size = 'lg' }) => {
         {score > 0 && (
           <Circle
             {...CIRCLE}
-            stroke={text}
+            stroke={stroke}
             strokeDasharray={[(CIRCUMFERENCE * score) / 100, CIRCUMFERENCE]}
             strokeLinecap="round"
             transform="rotate(-90 50 50)"
