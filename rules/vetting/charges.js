@@ -21,13 +21,13 @@ const read = createReader({
     nhi nai mat bachao bachaye bachayein mukt नहीं नही मत ना न जीरो शून्य मुक्त फ्री बचाएं बचाइए`,
   due: `applicable applies apply extra payable required compulsory mandatory must charge charges
     charged chargeable pay paying paid send transfer take plus with negotiable nominal minimal low
-    standard usual additional separate lagega lagegi lagta lagti dena deni dene lenge lunga lete alag
+    norms standard usual additional separate lagega lagegi lagta lagti dena deni dene lenge lunga lete alag
     bhejo bheje bhejein लगेगा लगेगी लगता लगती देना देनी देने देय लागू अलग लेंगे लेते भेजें भेजो`,
   number: 'one two half fifteen ek aadha adha aadhe एक आधा आधे पंद्रह',
   span: 'day days month months din mahina mahine दिन महीना महीने माह',
   rent: 'rent kiraya किराया',
   filler: `a an the any of is are will be to or and as only just rs inr k fee fees amount money hidden
-    need have has you we i there kind equal equivalent per ka ki ke koi bhi hai sirf bilkul kuch ya
+    need have has you your on we i there kind equal equivalent per ka ki ke koi bhi hai sirf bilkul kuch ya
     का की के कोई भी है सिर्फ केवल बिल्कुल या रुपए रु`,
 });
 

@@ -17,16 +17,18 @@ const read = createReader({
     hospital colony nagar road street lane chowk bank hall bhavan centre center mahal heights towers
     food foods meal meals thali cooking cuisine kitchen menu diet option options restaurant cafe
     khana bhojan tiffin newspaper festival festivals wedding calendar god gods idol idols books owner
+    ritual rituals prayer prayers puja pooja
     मंदिर कॉलेज स्कूल कॉलोनी नगर अस्पताल धर्मशाला भोजन खाना थाली`,
-  title: 'mr mrs ms dr shri call contact near opposite behind श्री',
+  title: 'mr mrs ms dr shri call contact near opposite behind am im श्री',
   only: 'only strictly exclusively reserved restricted sirf keval kewal सिर्फ केवल फक्त',
   alone: 'hi ही',
   wanted: `prefer prefers preferred prefered preferable preferably preference priority wanted required
     looking_for must/should_be chahiye chaiye prathmikta चाहिए प्राथमिकता वरीयता`,
   for: 'for',
   theirs: 'ke_liye के_लिए हेतु',
-  no: 'no not dont wont cannot cant never nahi nahin nhi na mat नहीं नही न ना मत',
+  no: 'no not dont doesnt wont cannot cant never nahi nahin nhi na mat नहीं नही न ना मत',
   barred: `excuse except avoid prohibited banned barred unwelcome stay/keep_away mana chhodkar
+    not_allowed/accepted/entertained/welcome/permitted need_not
     chodkar door_rahe/rahein मना वर्जित निषेध छोड़कर दूर_रहें क्षमा`,
   open: `all any every everyone anyone irrespective regardless alike also too not_only/just bar problem
     issue issues restriction restrictions discrimination discriminate matter objection no_preference
@@ -38,6 +40,8 @@ const read = createReader({
     rented renting let allow allowed accept available open entry family families tenant tenants people
     person persons community caste religion couple couples girl girls boy boys men women ladies male
     female working married small decent good pure veg vegetarian vegetarians non flat house home room
+    gujarati marwari marathi maharashtrian punjabi sindhi bengali tamil telugu kannada malayali
+    kerala goan north south indian
     ko ke ki ka log logo logon parivar pariwar wale walo walon ghar makan kamra kiraye kirayedar par pe
     shakahari को के की का लोग लोगों परिवार परिवारों वाले वालों घर मकान कमरा फ्लैट किराए किराएदार पर शाकाहारी
     शुद्ध समाज समुदाय जाति धर्म कृपया sampark संपर्क अनुमति`,
@@ -48,7 +52,7 @@ const GROUPS = '(group (or |comma )?){0,5}group ';
 const EXCLUSION = {
   harmless: anyOf(
     // "Jain temple", "Jain food only", "call Mr Jain only"
-    'group thing ',
+    'group thing (for group )?',
     'title (word )?group ',
     // "Hindu or Muslim no bar", "not only for Hindus"
     `${GROUPS}(no )?(word )?open `,
@@ -60,7 +64,8 @@ const EXCLUSION = {
     '(only|wanted) dash group ',
     'group (others )?(only|alone|wanted|theirs|barred) ',
     // "Muslims and bachelors not allowed", but not "we are Jains and no smoking please"
-    'group ((or )?others )?(title |dash )?no (?!others |word word word )',
+    'group ((or )?others )?(title |dash )?(barred |no (?!others |word word word ))',
+    'group comma (word )?no title ',
     // "No bachelors, Muslims or pets"
     'no ((others|word) (comma |or ){1,2}){1,4}group (or |comma |$)',
   ),
