@@ -45,14 +45,24 @@ export const boxAround = ({ lat, lon }, radiusKm) => {
   return { south: lat - latSpan, west: lon - lonSpan, north: lat + latSpan, east: lon + lonSpan };
 };
 
+// A 5-character geohash is this many degrees wide and high.
+const CELL = 180 / 2 ** 12;
+const cellEdgeBelow = (degrees) => Math.floor(degrees / CELL) * CELL;
+
 /** The 5-character geohash cells, about 5 km wide, that a circle touches. */
 export const cellsTouching = (centre, radiusKm) => {
   const box = boxAround(centre, radiusKm);
-  return ngeohash.bboxes(box.south, box.west, box.north, box.east, 5).filter((cell) => {
-    const [south, west, north, east] = ngeohash.decode_bbox(cell);
-    const nearest = { lat: clamp(centre.lat, south, north), lon: clamp(centre.lon, west, east) };
-    return distanceKm(centre, nearest) <= radiusKm * SLACK;
-  });
+  const kmPerLon = kmPerDegreeOfLongitude(centre.lat);
+  const cells = [];
+  for (let south = cellEdgeBelow(box.south); south <= box.north; south += CELL) {
+    for (let west = cellEdgeBelow(box.west); west <= box.east; west += CELL) {
+      const up = (clamp(centre.lat, south, south + CELL) - centre.lat) * KM_PER_DEGREE;
+      const across = (clamp(centre.lon, west, west + CELL) - centre.lon) * kmPerLon;
+      if (up ** 2 + across ** 2 > (radiusKm * SLACK) ** 2) continue;
+      cells.push(ngeohash.encode(south + CELL / 2, west + CELL / 2, 5));
+    }
+  }
+  return cells;
 };
 
 export const isInIndia = ({ lat, lon }) =>

@@ -1,4 +1,4 @@
-import { createLog } from './core/log.js';
+import { batchedOutput, createLog } from './core/log.js';
 import { createAiGateway } from './gateways/ai.js';
 import { createPushGateway } from './gateways/push.js';
 import { createSmsGateway } from './gateways/sms.js';
@@ -15,7 +15,7 @@ try {
       ai: settings.ai && createAiGateway(settings.ai),
     },
     clock: { now: () => new Date() },
-    log: createLog(settings.logLevel),
+    log: createLog(settings.logLevel, batchedOutput()),
   });
   for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, server.stop);
   await server.start();

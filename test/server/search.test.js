@@ -2,9 +2,13 @@ import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { createRandom } from '../../dev/random.js';
 import { blurPosition, centreOf, distanceKm, geohashOf } from '../../rules/geo.js';
+import { itemReply } from '../../rules/items.js';
+import { listingReply } from '../../rules/listings.js';
+import { pageOf } from '../../rules/paging.js';
 import { MINUTE, shifted } from '../../rules/time.js';
 import { queriesFor } from '../../server/src/publishing/queries.js';
 import { ok } from '../support/client.js';
+import { postItem } from '../support/items.js';
 import { emptyPlace, postListing } from '../support/listings.js';
 import { startTestServer } from '../support/testServer.js';
 
@@ -75,4 +79,23 @@ for (const [amount, filters, [fewest, most]] of RANGES) {
 test('a search shows a home exactly as its own page does', async () => {
   const { items } = await ok(seeker.get(`/listings?geohash=${geohash}&limit=1`));
   assert.deepEqual(items, [await ok(seeker.get(`/listings/${first.id}`))]);
+});
+
+test('a page, which PostgreSQL writes, holds what its schema lists and nothing else', async () => {
+  const place = emptyPlace();
+  const description = 'A "quiet" lane \\ near the park.\nहवादार कमरा 🏠';
+  const owner = await server.landlord("Maria D'Souza");
+  const shared = { kind: 'flatmate', type: 'PG', sharing: 'double', habits: { food: 'veg' } };
+  const extras = { address: '4 Hill Road', sqft: 600, availableFrom: '2030-01-31' };
+  await postListing(server, owner, { ...place, description, ...shared, ...extras });
+  await postItem(server, owner, { ...place, description });
+
+  for (const [path, schema] of Object.entries({ listings: listingReply, items: itemReply })) {
+    const page = await ok(seeker.get(`/${path}?geohash=${place.geohash}`));
+    assert.equal(page.items[0].description, description);
+    assert.deepEqual(page.items, [await ok(seeker.get(`/${path}/${page.items[0].id}`))]);
+    for (const reply of [page, await ok(owner.get(`/${path}`))]) {
+      assert.deepEqual(reply, pageOf(schema).parse(reply));
+    }
+  }
 });

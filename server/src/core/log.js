@@ -8,3 +8,6 @@ const serializers = {
 };
 
 export const createLog = (level, destination) => pino({ level, serializers }, destination);
+
+/** Standard output, written in batches, since a write for each request costs more than its line. */
+export const batchedOutput = () => pino.destination({ minLength: 4096, periodicFlush: 250 });

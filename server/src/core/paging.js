@@ -21,13 +21,12 @@ export const readCursor = (cursor, shape) => {
   return data;
 };
 
+export const toCursor = (position) => Buffer.from(JSON.stringify(position)).toString('base64url');
+
 /** A page from up to `limit + 1` rows. `positionOf(row)` gives the values for the next cursor. */
 export const toPage = (rows, limit, positionOf) => ({
   items: rows.slice(0, limit),
-  nextCursor:
-    rows.length > limit
-      ? Buffer.from(JSON.stringify(positionOf(rows[limit - 1]))).toString('base64url')
-      : null,
+  nextCursor: rows.length > limit ? toCursor(positionOf(rows[limit - 1])) : null,
 });
 
 const timeAndId = z.tuple([cursorTime, id]);

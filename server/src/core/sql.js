@@ -23,3 +23,20 @@ export const allOf = (...conditions) => {
   const given = conditions.filter(Boolean);
   return given.length > 0 ? join(given, ' and ') : sql`true`;
 };
+
+/**
+ * For a long statement on a busy path. `compose(shape, filter, given)` runs once for each shape, text
+ * of the `filter` and set of names in `given`, and is handed placeholders in place of the values.
+ */
+export const composedOnce = (compose) => {
+  const texts = new Map();
+  return (shape, filter, given) => {
+    const names = Object.keys(given);
+    const key = `${Object.values(shape)};${names};${filter.strings}`;
+    if (!texts.has(key)) {
+      const slots = names.map((name, at) => [name, raw(`$${filter.values.length + at + 1}`)]);
+      texts.set(key, compose(shape, raw(filter.text), Object.fromEntries(slots)).text);
+    }
+    return { text: texts.get(key), values: [...filter.values, ...Object.values(given)] };
+  };
+};

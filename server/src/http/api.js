@@ -27,7 +27,13 @@ const idempotencyHeader = z.object({
   'idempotency-key': z.string().max(200, 'Keep the key to 200 characters.').optional(),
 });
 
-// Only what a route's reply schema lists leaves the server. It is compiled when first needed.
+// A schema is compiled when first needed.
+const inputReader = ({ schema }) => {
+  let compiled;
+  return (input) => ({ value: validated((compiled ??= z.compile(schema)), input ?? {}) });
+};
+
+// Only what a route's reply schema lists leaves the server.
 const replyWriter = ({ schema }) => {
   let compiled;
   return (reply) => JSON.stringify((compiled ??= z.compile(schema)).parse(reply));
@@ -47,7 +53,7 @@ export const createApi = async (parts) => {
     ...PATIENCE,
   });
 
-  api.setValidatorCompiler(({ schema }) => (input) => ({ value: validated(schema, input ?? {}) }));
+  api.setValidatorCompiler(inputReader);
   api.setSerializerCompiler(replyWriter);
   api.setErrorHandler(sendRefusal);
   api.decorateRequest('user', null);

@@ -1,6 +1,6 @@
+import { OutgoingMessage } from 'node:http';
 import helmet from 'helmet';
 
-// Built once. Fastify's plugin for it reads these settings anew on every request.
 const addHelmet = helmet({
   crossOriginResourcePolicy: { policy: 'cross-origin' },
   xFrameOptions: { action: 'deny' },
@@ -18,8 +18,13 @@ const addHelmet = helmet({
   },
 });
 
+// They never change, and setting them one by one on each reply is slow.
+const sample = new OutgoingMessage();
+addHelmet({}, sample, () => {});
+const SAFETY_HEADERS = { ...sample.getHeaders(), 'cache-control': 'no-store' };
+
 /** The headers that protect a browser. Nothing is cached unless its route says so. */
 export const addSafetyHeaders = (request, reply, done) => {
-  reply.header('cache-control', 'no-store');
-  addHelmet(request.raw, reply.raw, done);
+  reply.headers(SAFETY_HEADERS);
+  done();
 };

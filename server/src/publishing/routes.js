@@ -23,7 +23,10 @@ export const addPublishingRoutes = (api, service, kind) => {
         response: { 200: pageOf(kind.publicReply) },
       },
     },
-    ({ user, query }) => service.search(user, query),
+    ({ user, query }, reply) => {
+      reply.type('application/json; charset=utf-8');
+      return service.search(user, query);
+    },
   );
 
   api.get(

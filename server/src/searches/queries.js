@@ -4,7 +4,7 @@ import { pageByTime } from '../core/paging.js';
 import { allOf, sql, values } from '../core/sql.js';
 import { conditionsFor } from '../listings/queries.js';
 import { shownTo } from '../publishing/queries.js';
-import { withinCircle } from '../publishing/search.js';
+import { circleAround, within } from '../publishing/circle.js';
 
 /** The cell of searches that have no circle. */
 export const ANYWHERE = '';
@@ -65,6 +65,6 @@ export const claimAlert = (db, { userId, filters }, listingId) =>
       sql`r.id = ${listingId}`,
       shownTo({ id: userId }),
       ...conditionsFor(filters),
-      filters.geohash && withinCircle(centreOf(filters.geohash), filters.radiusKm),
+      filters.geohash && within(circleAround(centreOf(filters.geohash), filters.radiusKm)),
     )}
     on conflict do nothing returning user_id`);

@@ -1,0 +1,81 @@
+import { timestamp } from '../../../rules/fields.js';
+import { allOf, column, join, raw, sql } from '../core/sql.js';
+import { within } from './circle.js';
+import { shownTo } from './queries.js';
+
+// Fewer matches than this are quicker to sort than to come upon by going through the newest.
+const FEW = raw('100');
+
+const replyColumn = ([field, schema]) => {
+  const value =
+    schema === timestamp
+      ? sql`to_char(r.${column(field)} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`
+      : sql`r.${column(field)}`;
+  return sql`${value} as "${raw(field)}"`;
+};
+
+/**
+ * The statement for one `shape` of search. It takes the top of each geohash cell that the circle
+ * touches from an index, merges them, and reads the table only for the page itself. Its one row has
+ * the page's records as JSON, with the fields of the kind's `publicReply` and no others.
+ */
+export const searchStatement = (kind, shape, filter, given) => {
+  const { sort, most, hasPriceRange } = shape;
+  const { viewerId, limit, cells, afterKey, afterId, pricedAt } = given;
+  const { owner, ...stored } = kind.publicReply.shape;
+  const table = raw(kind.table);
+  const price = raw(`r.${kind.priceField}`);
+  const key = sort === 'newest' ? raw('r.created_at') : price;
+  const [beyond, direction] = (sort.endsWith('_asc') ? ['>', 'asc'] : ['<', 'desc']).map(raw);
+
+  const wanted = allOf(shownTo({ id: viewerId }), filter, cells && within(given));
+  const pastCursor = (value) =>
+    afterId && sql`(${value}, r.id) ${beyond} (${afterKey}, ${afterId})`;
+  const top = sql`order by sort_key ${direction}, id ${direction} limit ${raw(String(most))}`;
+
+  const ofEachCell = (first, ...more) => {
+    const hits = sql`
+      select r.id, ${key} as sort_key from ${table} r
+      where ${allOf(cells && sql`r.cell = nearby.cell`, wanted, ...more)} ${first}`;
+    return cells
+      ? sql`select hit.* from unnest(${cells}::text[]) nearby(cell), lateral (${hits}) hit`
+      : sql`select hit.* from (${hits}) hit`;
+  };
+
+  // A record repriced since the first page keeps its old place, so none repeats or is skipped.
+  const keepingOldPrices = () => sql`
+    with changed as (
+      select distinct on (record_id) record_id, old_price from price_changes
+      where changed_at > ${pricedAt} order by record_id, changed_at)
+    ${ofEachCell(top, pastCursor(key), sql`r.id not in (select record_id from changed)`)}
+    union all
+    select r.id, old_price from changed join ${table} r on r.id = record_id
+    where ${wanted} and ${pastCursor(raw('old_price'))}`;
+
+  // The index by price tells at once whether a range holds few records, and then has them all.
+  const fewOrNewest = () => sql`
+    with in_range as (${ofEachCell(sql`order by ${price}, r.id`)} limit ${FEW})
+    select * from in_range r
+    where ${allOf(sql`(select count(*) from in_range) < ${FEW}`, pastCursor(raw('sort_key')))}
+    union all
+    ${ofEachCell(top, pastCursor(key))} where (select count(*) from in_range) = ${FEW}`;
+
+  const candidates = () => {
+    if (pricedAt) return keepingOldPrices();
+    return sort === 'newest' && hasPriceRange ? fewOrNewest() : ofEachCell(top, pastCursor(key));
+  };
+
+  const record = sql`
+    select row_to_json(reply)::text from (
+      select ${join(Object.entries(stored).map(replyColumn))}, public_person(u) as owner
+      from ${table} r join users u on u.id = r.owner_id where r.id = page.id) reply`;
+
+  return sql`
+    select coalesce(string_agg((${record}), ',') filter (where place <= ${limit}), '') as records,
+      min(sort_key) filter (where place = ${limit}) as last_key,
+      min(id::text) filter (where place = ${limit}) as last_id,
+      count(*) > ${limit} as has_more
+    from (
+      select *, row_number() over () as place
+      from (select * from (${candidates()}) candidate ${top}) merged) page`;
+};
