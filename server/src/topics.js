@@ -55,8 +55,8 @@ const TOPICS = {
   maintenance: maintenanceTopic,
   desk: deskTopic,
   vetting: vettingTopic,
-  propertyChecks: propertyChecksTopic,
   searches: searchesTopic,
+  propertyChecks: propertyChecksTopic,
   availability: availabilityTopic,
   privacy: privacyTopic,
 };

@@ -51,6 +51,18 @@ test('a matched document gives one listing a dated badge that seekers filter on'
   assert.equal((await send(checked)).body.code, 'already_verified');
 });
 
+test('a saved search for verified properties hears of a listing when it gets the badge', async () => {
+  const place = emptyPlace();
+  await ok(asha.post('/me/searches', { geohash: place.geohash, propertyVerified: true }));
+  const heard = async () => (await ok(asha.get('/me/notifications'))).items.map(({ link }) => link);
+  const listing = await post(place);
+  assert.deepEqual(await heard(), []);
+
+  await verify(listing);
+  await server.jobsDone();
+  assert.deepEqual(await heard(), [`/listing/${listing.id}`]);
+});
+
 test('only a moderator reads the document, and the view is logged', async () => {
   const document = await lata.upload('kyc');
   await ok(send(await post(), { documentPaths: [document] }));

@@ -20,7 +20,7 @@ const ownedBy = (user, listing) => {
 };
 
 /** Every change to a check is made under its listing's lock, so no edit slips past a decision. */
-export const createPropertyChecks = ({ db, clock, media, moderation, notifications }) => {
+export const createPropertyChecks = ({ db, clock, media, moderation, notifications, searches }) => {
   const lapse = async (tx, listing) => {
     const check = await queries.lapseStanding(tx, listing.id);
     if (!check) return false;
@@ -112,6 +112,8 @@ export const createPropertyChecks = ({ db, clock, media, moderation, notificatio
           ? { title: 'Your property is verified', body: listingTitle(listing) }
           : { title: "We couldn't verify your property", body: note };
         await tellOwner(tx, listing, notice);
+        // Only now can it match a saved search for verified properties.
+        if (approved && listing.isShown) await searches.announce(tx, listing);
       },
     },
   };
