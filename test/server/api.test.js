@@ -12,10 +12,14 @@ const server = await startTestServer({ log });
 after(server.stop);
 
 test('the OpenAPI document is made from the schemas that validate', async () => {
-  const { paths } = await ok(server.nobody.get('/openapi.json'));
+  const { paths, components } = await ok(server.nobody.get('/openapi.json'));
   const { rent } =
     paths['/listings'].post.requestBody.content['application/json'].schema.properties;
   assert.deepEqual(rent, { type: 'integer', minimum: 500, maximum: 1_000_000 });
+  const { responses } = paths['/listings/{id}'].delete;
+  assert.deepEqual(Object.keys(responses), ['2XX', 'default']);
+  assert.equal(responses.default.content['application/json'].schema.$ref, '#/components/schemas/Refusal');
+  assert.deepEqual(components.schemas.Refusal.required, ['code', 'message']);
   assert.deepEqual(
     Object.keys(paths).filter((path) => path.startsWith('/dev')),
     [],
@@ -65,9 +69,16 @@ test("areas are found as they are typed, the user's city first", async () => {
 });
 
 test('replies and refusals alike carry the headers that protect a browser', async () => {
-  for (const url of ['/health', '/me', '/nowhere']) {
+  for (const url of ['/health', '/me', '/nowhere', '/posts/%ff']) {
     const { headers } = await server.api.inject(url);
     assert.equal(headers['x-content-type-options'], 'nosniff');
-    assert.match(headers['content-security-policy'], /script-src 'self'/);
+    assert.equal(headers['referrer-policy'], 'no-referrer');
+    assert.equal(headers['cache-control'], 'no-store');
+    assert.match(headers['strict-transport-security'], /max-age=31536000/);
+
+    const policy = headers['content-security-policy'];
+    const strict = ["default-src 'self'", "script-src 'self'", "object-src 'none'", "frame-ancestors 'none'"];
+    for (const directive of strict) assert.ok(policy.split(';').includes(directive), directive);
+    assert.doesNotMatch(policy, /\*|https?:|unsafe-eval/);
   }
 });

@@ -23,7 +23,7 @@ const describeRoute = (input) => {
   const { access = 'member' } = input.route.config ?? {};
   const response = {
     ...(schema?.response ?? { '2xx': { type: 'null', description: 'Done' } }),
-    default: { $ref: 'Refusal#', description: 'A refusal' },
+    default: { $ref: '#/components/schemas/Refusal', description: 'A refusal' },
   };
   const description = `For ${ACCESS[access].who}.`;
   return { url, schema: { description, ...schema, security: SECURITY[access], response } };

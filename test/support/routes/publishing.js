@@ -23,7 +23,7 @@ const rowsOf = (table, bodyBy, make, live) => {
     [`GET /me/${table}`]: [forUsers(200)],
     // Of the callers, only the owner is verified.
     [`POST /${table}`]: [forOwner(201), () => ({ body: bodyBy }), remove],
-    [`PATCH /${table}/{id}`]: [forOwner(200), on(make, { description: 'Just painted.' }), remove],
+    [`PATCH /${table}/{id}`]: [forOwner(200), on(shared(make), { description: 'Just painted.' })],
     [`DELETE /${table}/{id}`]: [forOwner(204), on(make)],
     [`POST /${table}/{id}/publish`]: [privateToOwner(200), on(draft)],
   };
