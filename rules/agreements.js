@@ -8,6 +8,8 @@ export const MAX_TERM_MONTHS = 60;
 export const MAX_EXTRA_CLAUSES = 20;
 export const MAX_BODY_LENGTH = 150_000;
 export const MAX_AGREEMENTS = 200;
+/** All of one person's together, since a list or an export holds them in memory. */
+export const MAX_AGREEMENTS_MB = 5;
 
 /** The copies that can be shared, by the last part of their address. */
 export const COPY_FORMATS = {

@@ -1,11 +1,13 @@
 import assert from 'node:assert/strict';
 import { once } from 'node:events';
 import { after, test } from 'node:test';
+import { MAX_BODY_LENGTH } from '../../rules/agreements.js';
 import { MAX_UPLOAD_BYTES } from '../../rules/media.js';
 import { MINUTE } from '../../rules/time.js';
 import { RATES } from '../../server/src/core/rates.js';
 import { MAX_BODY_BYTES, MAX_DEPTH, MAX_OPEN_BODY_BYTES, MAX_VALUES } from '../../server/src/http/bodies.js';
 import { CROWDS, openCrowd } from '../../server/src/http/crowds.js';
+import { TERMS } from '../support/agreements.js';
 import { ok, refused, statusesOf } from '../support/client.js';
 import { asUpload, plainPicture, pngClaiming } from '../support/pictures.js';
 import { FORM, stall } from '../support/stalled.js';
@@ -84,6 +86,15 @@ test('an upload that says it is too large is refused before it is sent', async (
   const { answer, hangUp } = stall(server.url, asha, '/media', { ...FORM, length: 1e9 });
   assert.match(await answer, /^HTTP\/1.1 413 .*at most 8 MB/s);
   hangUp();
+});
+
+test("one person's agreements are limited in total size, when saved and when edited", async () => {
+  const { id, body } = await ok(asha.post('/agreements', { fields: TERMS, body: 'Short.' }));
+  const longest = { fields: TERMS, body: 'क'.repeat(MAX_BODY_LENGTH) };
+  const statuses = await statusesOf(times(12, () => asha.post('/agreements', longest)));
+  assert.deepEqual(statuses.slice(-2), [201, 409]);
+  await refused(asha.patch(`/agreements/${id}`, longest), 409, 'limit_reached');
+  assert.equal((await ok(asha.get(`/agreements/${id}`))).body, body);
 });
 
 const CROWDED = {

@@ -16,7 +16,8 @@ export const stall = (url, person, path, { length, type = 'application/json', st
     `Content-Type: ${type}`,
     `Content-Length: ${length}`,
   ];
-  socket.write([...head, '', start].join('\r\n'));
+  socket.write([...head, '', ''].join('\r\n'));
+  socket.write(start);
   const answer = new Promise((resolve) => socket.once('data', resolve).on('error', resolve));
   return { answer: answer.then(String), hangUp: () => socket.destroy() };
 };

@@ -6,8 +6,10 @@ const ownedBy = (owner, id) => sql`id = ${id} and owner_id = ${owner.id}`;
 export const insertAgreement = (db, agreement) =>
   db.row(sql`insert into agreements ${values(agreement)} returning *`);
 
-export const countAgreements = (db, owner) =>
-  db.row(sql`select count(*) from agreements where owner_id = ${owner.id}`);
+export const measureAgreements = (db, owner) =>
+  db.row(sql`
+    select count(*), sum(octet_length(body) + octet_length(fields::text)) as bytes
+    from agreements where owner_id = ${owner.id}`);
 
 export const pageOfAgreements = (db, owner, paging) =>
   pageByTime(db, sql`select * from agreements where owner_id = ${owner.id}`, paging);

@@ -1,4 +1,4 @@
-import { copyFileName, endDateOf, MAX_AGREEMENTS } from '../../../rules/agreements.js';
+import { copyFileName, endDateOf, MAX_AGREEMENTS, MAX_AGREEMENTS_MB } from '../../../rules/agreements.js';
 import { conflict, found } from '../core/errors.js';
 import { blocksOf, plainTextOf } from './blocks.js';
 import { draftBody } from './draft.js';
@@ -10,6 +10,16 @@ import { askForWording } from './wording.js';
 const WRITERS = { text: plainTextOf, pdf: printPdf };
 
 const withEndDate = (terms) => ({ ...terms, endDate: endDateOf(terms) });
+
+const FULL = `You can keep ${MAX_AGREEMENTS} agreements, of ${MAX_AGREEMENTS_MB} MB in all. Delete one first.`;
+
+const withinQuota = async (tx, user, write) => {
+  await tx.lock(`agreements:${user.id}`);
+  const agreement = await write();
+  const { count, bytes } = await queries.measureAgreements(tx, user);
+  if (count > MAX_AGREEMENTS || bytes > MAX_AGREEMENTS_MB * 1e6) throw conflict('limit_reached', FULL);
+  return agreement;
+};
 
 export const createAgreements = ({ db, clock, ai }) => {
   const read = async (user, id) => found(await queries.findAgreement(db, user, id), 'agreement');
@@ -28,23 +38,19 @@ export const createAgreements = ({ db, clock, ai }) => {
       return { fields, body: draftBody(fields, await askForWording(ai, terms.extraClauses)) };
     },
 
-    save: async (tx, user, draft) => {
+    save: (tx, user, draft) => {
       const kept = toKeep(draft);
-      await tx.lock(`agreements:${user.id}`);
-      const { count } = await queries.countAgreements(tx, user);
-      if (count >= MAX_AGREEMENTS) {
-        throw conflict(
-          'limit_reached',
-          `You can keep ${MAX_AGREEMENTS} agreements. Delete one first.`,
-        );
-      }
-      return queries.insertAgreement(tx, { ...kept, ownerId: user.id, createdAt: kept.updatedAt });
+      const agreement = { ...kept, ownerId: user.id, createdAt: kept.updatedAt };
+      return withinQuota(tx, user, () => queries.insertAgreement(tx, agreement));
     },
 
     list: (user, paging) => queries.pageOfAgreements(db, user, paging),
 
-    edit: async (user, id, changes) =>
-      found(await queries.updateAgreement(db, user, id, toKeep(changes)), 'agreement'),
+    edit: (user, id, changes) =>
+      db.transaction(async (tx) => {
+        const update = () => queries.updateAgreement(tx, user, id, toKeep(changes));
+        return found(await withinQuota(tx, user, update), 'agreement');
+      }),
 
     remove: async (user, id) => found(await queries.deleteAgreement(db, user, id), 'agreement'),
 
