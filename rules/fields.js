@@ -55,6 +55,13 @@ export const calendarDate = fromText(
   z.iso.date({ error: 'Choose a date.', abort: true }).startsWith('20', 'Check the year.'),
 );
 
+const NOT_A_TIME = 'Give a time in UTC.';
+/** Bounded, since PostgreSQL refuses the year 0 and endless fractions of a second. */
+export const instant = z.iso
+  .datetime(NOT_A_TIME)
+  .max(30, NOT_A_TIME)
+  .startsWith('2', 'Check the year.');
+
 export const id = z.guid('This is not a valid id.').toLowerCase();
 export const idParams = z.object({ id });
 

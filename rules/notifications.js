@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { timestamp, uuid } from './fields.js';
+import { instant, timestamp, uuid } from './fields.js';
 
 export const notificationReply = z.object({
   id: uuid,
@@ -19,5 +19,5 @@ export const unreadReply = z.object({
 });
 
 export const markReadInput = z.object({
-  upTo: z.iso.datetime('Give a time in UTC.').startsWith('2', 'Check the year.').optional(),
+  upTo: instant.optional(),
 });

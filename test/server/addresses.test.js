@@ -7,7 +7,10 @@ import { networkOf } from '../../server/src/http/addresses.js';
 import { ok, refused } from '../support/client.js';
 import { startTestServer } from '../support/testServer.js';
 
-const [direct, proxied] = await Promise.all([startTestServer(), startTestServer({ trustProxy: ['127.0.0.1', '10.0.0.0/8'] })]);
+const [direct, proxied] = await Promise.all([
+  startTestServer(),
+  startTestServer({ trustProxy: ['127.0.0.1', '10.0.0.0/8'] }),
+]);
 after(() => Promise.all([direct.stop(), proxied.stop()]));
 
 const [NOISY, QUIET] = ['203.0.113.7', '203.0.113.8'];
@@ -35,7 +38,12 @@ test('with no proxy set, a forwarding header changes nothing', async () => {
 
 test('behind proxies, the client is the last address that is not one of them', async () => {
   await useUp(proxied, 'open', NOISY);
-  for (const chain of [NOISY, `${QUIET}, ${NOISY}`, `${QUIET}, ${NOISY}, 10.1.2.3`, `::ffff:${NOISY}`]) {
+  for (const chain of [
+    NOISY,
+    `${QUIET}, ${NOISY}`,
+    `${QUIET}, ${NOISY}, 10.1.2.3`,
+    `::ffff:${NOISY}`,
+  ]) {
     await refused(proxied.nobody.get('/health', undefined, from(chain)), 429);
     assert.equal(await socketRefusal(proxied, from(chain)), 'too_often');
   }

@@ -18,7 +18,10 @@ test('the OpenAPI document is made from the schemas that validate', async () => 
   assert.deepEqual(rent, { type: 'integer', minimum: 500, maximum: 1_000_000 });
   const { responses } = paths['/listings/{id}'].delete;
   assert.deepEqual(Object.keys(responses), ['2XX', 'default']);
-  assert.equal(responses.default.content['application/json'].schema.$ref, '#/components/schemas/Refusal');
+  assert.equal(
+    responses.default.content['application/json'].schema.$ref,
+    '#/components/schemas/Refusal',
+  );
   assert.deepEqual(components.schemas.Refusal.required, ['code', 'message']);
   assert.deepEqual(
     Object.keys(paths).filter((path) => path.startsWith('/dev')),
@@ -77,7 +80,12 @@ test('replies and refusals alike carry the headers that protect a browser', asyn
     assert.match(headers['strict-transport-security'], /max-age=31536000/);
 
     const policy = headers['content-security-policy'];
-    const strict = ["default-src 'self'", "script-src 'self'", "object-src 'none'", "frame-ancestors 'none'"];
+    const strict = [
+      "default-src 'self'",
+      "script-src 'self'",
+      "object-src 'none'",
+      "frame-ancestors 'none'",
+    ];
     for (const directive of strict) assert.ok(policy.split(';').includes(directive), directive);
     assert.doesNotMatch(policy, /\*|https?:|unsafe-eval/);
   }

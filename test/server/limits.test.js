@@ -5,7 +5,12 @@ import { MAX_BODY_LENGTH } from '../../rules/agreements.js';
 import { MAX_UPLOAD_BYTES } from '../../rules/media.js';
 import { MINUTE } from '../../rules/time.js';
 import { RATES } from '../../server/src/core/rates.js';
-import { MAX_BODY_BYTES, MAX_DEPTH, MAX_OPEN_BODY_BYTES, MAX_VALUES } from '../../server/src/http/bodies.js';
+import {
+  MAX_BODY_BYTES,
+  MAX_DEPTH,
+  MAX_OPEN_BODY_BYTES,
+  MAX_VALUES,
+} from '../../server/src/http/bodies.js';
 import { CROWDS, openCrowd } from '../../server/src/http/crowds.js';
 import { TERMS } from '../support/agreements.js';
 import { ok, refused, statusesOf } from '../support/client.js';
@@ -40,7 +45,10 @@ test('a body is refused past its size, depth or number of values', async () => {
 });
 
 test('before signing in, only a small body is read', async () => {
-  await refused(server.nobody.post('/auth/otp/request', { phone: '9'.repeat(MAX_OPEN_BODY_BYTES) }), 413);
+  await refused(
+    server.nobody.post('/auth/otp/request', { phone: '9'.repeat(MAX_OPEN_BODY_BYTES) }),
+    413,
+  );
 });
 
 test('an empty body of any type is no body, and any other must be JSON', async () => {
@@ -65,6 +73,14 @@ test('a geohash of any length names a place in India, and none elsewhere', async
   for (const london of ['g', 'gcpvj0']) await refused(asha.get(`/listings?geohash=${london}`), 422);
 });
 
+test('a time that PostgreSQL could not read is refused, in a cursor too', async () => {
+  for (const time of [`2027-01-01T00:00:00.${'9'.repeat(200)}Z`, '0000-01-01T00:00:00Z']) {
+    const cursor = Buffer.from(JSON.stringify([time, asha.id])).toString('base64url');
+    await refused(asha.get(`/me/notifications?cursor=${cursor}`), 422);
+    await refused(asha.post('/me/notifications/read', { upTo: time }), 422);
+  }
+});
+
 test('a picture that would take too much memory is refused by its header', async () => {
   const bombs = [
     [await pngClaiming(40_000, 40_000), /110 megapixels/],
@@ -79,7 +95,10 @@ test('a picture that would take too much memory is refused by its header', async
 test('a photo of the full 8 MB is taken, and so are 60 at once', async () => {
   await asha.upload('photo', Buffer.concat([photo], MAX_UPLOAD_BYTES));
   const statuses = await statusesOf(times(60, () => asha.post('/media', asUpload(photo))));
-  assert.deepEqual(statuses, times(60, () => 201));
+  assert.deepEqual(
+    statuses,
+    times(60, () => 201),
+  );
 });
 
 test('an upload that says it is too large is refused before it is sent', async () => {
@@ -104,8 +123,13 @@ const CROWDED = {
 for (const [crowd, [path, form, callAs]] of Object.entries(CROWDED)) {
   test(`one person's stalled ${crowd} are limited, and hold up nobody else`, async () => {
     const dev = await server.signUp('Dev Patil');
-    const stalled = times(CROWDS[crowd].each + 1, () => stall(server.url, dev, path, { ...form, length: 100_000 }));
-    assert.match(await Promise.race(stalled.map(({ answer }) => answer)), /^HTTP\/1.1 429 .*retry-after/s);
+    const stalled = times(CROWDS[crowd].each + 1, () =>
+      stall(server.url, dev, path, { ...form, length: 100_000 }),
+    );
+    assert.match(
+      await Promise.race(stalled.map(({ answer }) => answer)),
+      /^HTTP\/1.1 429 .*retry-after/s,
+    );
     await ok(callAs(asha));
 
     for (const { hangUp } of stalled) hangUp();
@@ -129,15 +153,23 @@ test('a request that never finishes, or has endless headers, is refused in words
   const { url, api } = await server.startNode();
   assert.ok(api.server.requestTimeout > 0 && api.server.headersTimeout < MINUTE);
   Object.assign(api.server, { requestTimeout: 1, headersTimeout: 1 });
-  assert.match(await stall(url, asha, '/posts', { length: 10 }).answer, /^HTTP\/1.1 408 .*"too_slow"/s);
+  assert.match(
+    await stall(url, asha, '/posts', { length: 10 }).answer,
+    /^HTTP\/1.1 408 .*"too_slow"/s,
+  );
 
   await refused(asha.get(`/areas/search?q=${'a'.repeat(20_000)}`), 431, 'too_large');
 });
 
 test('a person has only so many sockets, however fast they open them', async () => {
   const esha = await server.signUp('Esha Khan');
-  const tries = await Promise.allSettled(times(CROWDS.sockets.each + 2, () => server.connect(esha.tokens.accessToken)));
-  assert.deepEqual(tries.flatMap(({ reason }) => reason?.data.code ?? []), ['too_often', 'too_often']);
+  const tries = await Promise.allSettled(
+    times(CROWDS.sockets.each + 2, () => server.connect(esha.tokens.accessToken)),
+  );
+  assert.deepEqual(
+    tries.flatMap(({ reason }) => reason?.data.code ?? []),
+    ['too_often', 'too_often'],
+  );
 
   const { value: socket } = tries.find(({ value }) => value);
   const closed = once(server.parts.live.io.sockets.sockets.get(socket.id).conn, 'close');
@@ -150,7 +182,10 @@ test('socket events, known or not, are limited in rate and size', async () => {
   await server.advance(MINUTE - (server.clock.now() % MINUTE));
   const socket = await asha.connect();
   const acks = await Promise.all(times(RATES.socket + 1, () => socket.emitWithAck('constructor')));
-  assert.deepEqual(acks.slice(-2).map(({ error }) => error.code), ['not_found', 'too_often']);
+  assert.deepEqual(
+    acks.slice(-2).map(({ error }) => error.code),
+    ['not_found', 'too_often'],
+  );
 
   socket.emit('message:send', { text: 'a'.repeat(100_000) });
   assert.match((await once(socket, 'disconnect'))[0], /^transport/);

@@ -84,7 +84,9 @@ const prepare = async (row) => {
     if (made.size === 0) return;
     for (const reply of made.values()) await row.undo?.(world, reply);
     made.clear();
-    await server.db.rows(sql`with uses as (delete from allowance_uses) delete from idempotency_keys`);
+    await server.db.rows(
+      sql`with uses as (delete from allowance_uses) delete from idempotency_keys`,
+    );
   };
 
   const attempt = async (path, value) => {

@@ -1,7 +1,7 @@
 import { execFile, spawn } from 'node:child_process';
 import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
-import { cp, mkdtemp, rm, symlink } from 'node:fs/promises';
+import { cp, mkdtemp, readFile, rm, symlink } from 'node:fs/promises';
 import { tmpdir, userInfo } from 'node:os';
 import { join } from 'node:path';
 import { createInterface } from 'node:readline';
@@ -12,6 +12,7 @@ import { startGateways } from './gateways.js';
 import { scratchDatabaseUrl } from './scratch.js';
 
 const ROOT = fileURLToPath(new URL('../..', import.meta.url));
+const { scripts } = JSON.parse(await readFile(join(ROOT, 'package.json')));
 
 // A copy with no dev/ or test/, so that nothing can lean on them.
 const copyRelease = async () => {
@@ -64,7 +65,7 @@ export const setUpProduction = async () => {
       ),
 
     startNode: async (changes) => {
-      const child = spawn(process.execPath, ['server/src/main.js'], {
+      const child = spawn('sh', ['-c', scripts.start], {
         cwd,
         env: { ...env, ...changes },
         stdio: ['ignore', 'pipe', 'inherit'],

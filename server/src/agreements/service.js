@@ -1,4 +1,9 @@
-import { copyFileName, endDateOf, MAX_AGREEMENTS, MAX_AGREEMENTS_MB } from '../../../rules/agreements.js';
+import {
+  copyFileName,
+  endDateOf,
+  MAX_AGREEMENTS,
+  MAX_AGREEMENTS_MB,
+} from '../../../rules/agreements.js';
 import { conflict, found } from '../core/errors.js';
 import { blocksOf, plainTextOf } from './blocks.js';
 import { draftBody } from './draft.js';
@@ -17,7 +22,8 @@ const withinQuota = async (tx, user, write) => {
   await tx.lock(`agreements:${user.id}`);
   const agreement = await write();
   const { count, bytes } = await queries.measureAgreements(tx, user);
-  if (count > MAX_AGREEMENTS || bytes > MAX_AGREEMENTS_MB * 1e6) throw conflict('limit_reached', FULL);
+  if (count > MAX_AGREEMENTS || bytes > MAX_AGREEMENTS_MB * 1e6)
+    throw conflict('limit_reached', FULL);
   return agreement;
 };
 

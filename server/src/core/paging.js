@@ -1,9 +1,9 @@
 import * as z from 'zod';
-import { id } from '../../../rules/fields.js';
+import { id, instant } from '../../../rules/fields.js';
 import { invalid } from './errors.js';
 import { raw, sql } from './sql.js';
 
-export const cursorTime = z.iso.datetime().startsWith('2');
+export const cursorTime = instant;
 
 const parseJson = (text) => {
   try {
