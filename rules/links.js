@@ -2,6 +2,7 @@
 export const links = {
   kyc: '/verification',
   profile: '/profile',
+  deleteAccount: '/delete-account',
   listing: (id) => `/listing/${id}`,
   propertyCheck: (listingId) => `/listing/${listingId}/verify`,
   item: (id) => `/item/${id}`,

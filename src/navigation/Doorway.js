@@ -5,6 +5,7 @@ import { useProfileQuery } from '../hooks/accounts';
 import NewProfileScreen from '../screens/accounts/NewProfileScreen';
 import SignInScreen from '../screens/accounts/SignInScreen';
 import SuspendedScreen from '../screens/accounts/SuspendedScreen';
+import WithDeletion from '../screens/privacy/WithDeletion';
 import { useSession } from '../stores/session';
 import RootNavigator from './RootNavigator';
 
@@ -20,8 +21,8 @@ const SignedIn = () => {
       </Page>
     );
   }
-  if (me.isSuspended) return <SuspendedScreen />;
-  return me.acceptedTerms ? <RootNavigator /> : <NewProfileScreen />;
+  if (me.isSuspended) return <WithDeletion screen={SuspendedScreen} />;
+  return me.acceptedTerms ? <RootNavigator /> : <WithDeletion screen={NewProfileScreen} />;
 };
 
 /** The navigator mounts only once someone is in, so a link opened while signed out is kept. */

@@ -53,6 +53,11 @@ export const session = {
   signOut: async () => {
     // Offline the server is not told, but the device still forgets its tokens.
     accountsApi.signOut(useSession.getState().refreshToken).catch(() => {});
+    await session.forget();
+  },
+
+  /** Leaves nothing of the person on this device. */
+  forget: async () => {
     await leave();
     await eraseOthersData();
   },

@@ -3,6 +3,7 @@ import { Fragment } from 'react';
 import { KeyboardAvoidingView, ScrollView, TextInput } from 'react-native';
 import { deskScreens } from '../../screens/desk';
 import { toast } from '../../utils/toast';
+import { addressBar } from './addressBar';
 import DateInput from './DateInput';
 import EditorFrame from './EditorFrame';
 import PhotoViewer from './PhotoViewer';
@@ -23,6 +24,7 @@ export const browserParts = {
   EditorFrame,
   tokenVault,
   shareFile,
+  addressBar,
   staffScreens: deskScreens,
   fileForUpload: async (uri) => (await fetch(uri)).blob(),
   // A page cannot open the browser's settings.

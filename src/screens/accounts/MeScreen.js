@@ -10,7 +10,7 @@ import Text from '../../components/common/Text';
 import KycCard from '../../components/kyc/KycCard';
 import InboxButton from '../../components/notifications/InboxButton';
 import Avatar from '../../components/people/Avatar';
-import PolicyLinks from '../../components/privacy/PolicyLinks';
+import { DELETE_ROW } from '../../components/privacy/DataRights';
 import InviteCards from '../../components/properties/InviteCards';
 import { useParts } from '../../context/parts';
 import { useMe } from '../../hooks/accounts';
@@ -36,6 +36,8 @@ const TENANCY = [
 const ACCOUNT = [
   { icon: 'coffee-outline', title: 'My habits', route: 'Habits' },
   { icon: 'account-cancel-outline', title: 'Blocked people', route: 'Blocked' },
+  { icon: 'shield-lock-outline', title: 'Privacy and your data', route: 'YourData' },
+  { ...DELETE_ROW, route: 'DeleteAccount' },
 ];
 
 const SIGN_OUT = {
@@ -78,7 +80,6 @@ const MeScreen = ({ navigation }) => {
           variant="secondary"
           onPress={async () => (await confirm(SIGN_OUT)) && session.signOut()}
         />
-        <PolicyLinks />
       </Scroller>
     </Screen>
   );

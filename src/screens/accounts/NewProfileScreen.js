@@ -2,6 +2,7 @@ import { newProfileInput } from '../../../rules/accounts';
 import ProfileFields from '../../components/accounts/ProfileFields';
 import WelcomePage from '../../components/accounts/WelcomePage';
 import Button from '../../components/common/Button';
+import Row from '../../components/common/Row';
 import Stack from '../../components/common/Stack';
 import CheckField from '../../components/form/CheckField';
 import SubmitButton from '../../components/form/SubmitButton';
@@ -10,7 +11,7 @@ import { useSaveProfile } from '../../hooks/accounts';
 import { useServerForm } from '../../hooks/forms';
 import { session } from '../../services/session';
 
-const NewProfileScreen = () => {
+const NewProfileScreen = ({ onDelete }) => {
   const form = useServerForm({
     schema: newProfileInput,
     defaultValues: { name: '', city: '', avatarUrl: '', acceptedTerms: false },
@@ -31,7 +32,16 @@ const NewProfileScreen = () => {
       </Stack>
       <Stack gap={4}>
         <SubmitButton form={form} title="Continue" />
-        <Button title="Use another number" variant="plain" size="sm" onPress={session.signOut} />
+        <Row gap={0} wrap>
+          <Button
+            title="Use another number"
+            variant="plain"
+            size="sm"
+            onPress={session.signOut}
+            grow
+          />
+          <Button title="Delete my account" variant="plain" size="sm" onPress={onDelete} grow />
+        </Row>
       </Stack>
     </WelcomePage>
   );

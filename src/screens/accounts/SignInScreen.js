@@ -4,11 +4,13 @@ import { SECOND } from '../../../rules/time';
 import CodeStep from '../../components/accounts/CodeStep';
 import PhoneStep from '../../components/accounts/PhoneStep';
 import WelcomePage from '../../components/accounts/WelcomePage';
+import { useCameToDelete } from '../../hooks/privacy';
 
 const PROMISE = 'Homes, flatmates and used goods from verified people.';
 
 const SignInScreen = () => {
   const [{ phone, resendAt }, setStep] = useState({ phone: '' });
+  const title = useCameToDelete() ? 'Sign in to delete your account' : 'Sign in or join';
   const onSent = (sent) =>
     setStep({ phone: sent.phone, resendAt: Date.now() + sent.resendAfterSeconds * SECOND });
 
@@ -27,7 +29,7 @@ const SignInScreen = () => {
       />
     </WelcomePage>
   ) : (
-    <WelcomePage promise={PROMISE} title="Sign in or join" lead="We will text you a code.">
+    <WelcomePage promise={PROMISE} title={title} lead="We will text you a code.">
       <PhoneStep typed={phone.replace('+91', '')} onSent={onSent} />
     </WelcomePage>
   );

@@ -1,11 +1,13 @@
 import WelcomePage from '../../components/accounts/WelcomePage';
 import Button from '../../components/common/Button';
 import Notice from '../../components/common/Notice';
+import DataRights from '../../components/privacy/DataRights';
+import GrievanceContact from '../../components/privacy/GrievanceContact';
 import PolicyLinks from '../../components/privacy/PolicyLinks';
 import { useMe } from '../../hooks/accounts';
 import { session } from '../../services/session';
 
-const SuspendedScreen = () => {
+const SuspendedScreen = ({ onDelete }) => {
   const { suspensionReason } = useMe();
   return (
     <WelcomePage
@@ -15,8 +17,10 @@ const SuspendedScreen = () => {
       {suspensionReason && (
         <Notice tone="danger" title="Our moderators' reason" message={suspensionReason} />
       )}
-      <PolicyLinks />
+      <GrievanceContact title="If this is a mistake, write to" />
+      <DataRights onDelete={onDelete} />
       <Button title="Sign out" variant="secondary" onPress={session.signOut} />
+      <PolicyLinks />
     </WelcomePage>
   );
 };
