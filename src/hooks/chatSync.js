@@ -76,6 +76,7 @@ export const useChatSync = () => {
   useSocketEvent('thread:read', applyReadMark);
   useSocketEvent('thread:blocked', refreshThread);
   useSocketEvent('thread:unblocked', refreshThread);
+  useSocketEvent('thread:closed', refreshThread);
   useSocketEvent('register:changed', () =>
     [chatKeys.list, chatKeys.threads, chatKeys.transcripts].forEach(refresh),
   );

@@ -2,6 +2,8 @@ import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
 import { ERASED_WITHIN_DAYS } from '../../rules/privacy.js';
 import { DAY, HOUR } from '../../rules/time.js';
+import { tokenHash } from '../../server/src/core/secrets.js';
+import { sql } from '../../server/src/core/sql.js';
 import { textsOf, wholeHistory } from '../support/chat.js';
 import { idsIn, ok, refused } from '../support/client.js';
 import { searchFraud } from '../support/fraud.js';
@@ -9,12 +11,17 @@ import { startTestServer } from '../support/testServer.js';
 import { dumpEverything, findTraces, MEDIA_STORE } from '../support/traces.js';
 import { LASTING_MESSAGE, liveWholeLife, MARK, NAME, OTHERS_SECRET } from '../support/wholeLife.js';
 
+const ONLY_AFTER_DELETION = 'Keyed hashes that are meant to stay: see privacy.test.js';
+
 // A new table goes here with its reason, or the person in wholeLife.js must come to have a row in it.
 const IMPERSONAL = {
   ads: "The operator's banners",
   area_scores: 'Sums for each area',
-  first_photo_keys: 'The index of first_photos, whose rows take their keys with them',
   fraud_names: 'Spellings of the names in confirmed entries, which stay',
+  job_runners: 'The nodes that are running',
+  blocked_numbers: ONLY_AFTER_DELETION,
+  reported_numbers: ONLY_AFTER_DELETION,
+  suspended_numbers: ONLY_AFTER_DELETION,
   migrations: 'The names of migrations',
   'graphile_worker.migrations': "The queue's own migrations",
   'graphile_worker._private_job_queues': 'The names of queues',
@@ -31,7 +38,17 @@ before(async () => {
   const { id, phone, phoneHash } = server.parts.accounts.identityOf(life.person);
   const uploadIds = exported.uploads.map(({ url }) => url.slice('/media/'.length));
   identity = [id, phone.slice(3), phoneHash, ...NAME.split(' '), MARK, ...uploadIds];
+  const photo = await server.db.row(sql`select id from first_photos where owner_id = ${id}`);
+  identity.push(`"photo_id":${photo.id},`, tokenHash(life.person.tokens.refreshToken));
   recordIds = Object.values(life.records).map((record) => record.id);
+
+  // Real ones last only seconds, so these stand for a job and a live event that have got stuck.
+  await server.db.rows(sql`
+    select from graphile_worker.add_job(
+      'tellContacts', ${JSON.stringify({ userId: id })}::json, run_at => now() + interval '1 day')`);
+  await server.db.rows(sql`
+    insert into socket_io_attachments (payload, created_at)
+    values (${Buffer.from(`user:${id}`)}, now() + interval '1 day')`);
 });
 after(() => server.stop());
 

@@ -122,6 +122,8 @@ test('an open report keeps its evidence, and its subject can still be suspended'
   await refused(changeStanding(cheat, 'restore'), 409, 'account_deleted');
   await ok(server.decide(post.id, 'approve'));
   await refused(landlord.get(`/posts/${post.id}`), 404);
+  await server.jobsDone();
+  assert.deepEqual(server.push.sentTo(cheat.id), []);
 
   await server.advance(HOUR);
   assert.deepEqual(await tablesKnowing(cheat), []);

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { CODE_RESEND_GAP } from '../../rules/accounts.js';
 import { TERMS } from './agreements.js';
 import { openThread, say } from './chat.js';
 import { ok } from './client.js';
@@ -6,6 +7,7 @@ import { confirmFraud, fileFraudReport } from './fraud.js';
 import { postItem } from './items.js';
 import { KHARADI, postListing } from './listings.js';
 import { emptyCell, fileReport, writePost } from './neighbourhood.js';
+import { codeScreenshot } from './shield.js';
 import { addProperty, fileRequest, invite, moveIn, setStatus } from './tenancy.js';
 import { roomPicture, showing } from './vetting.js';
 
@@ -28,14 +30,13 @@ const flag = (person, targetType, { id }, words) =>
   ok(person.post('/flags', { targetType, targetId: id, reason: `Spam\n${words}` }));
 
 const publish = async ({ server, person, other, othersListing }) => {
+  await ok(other.post('/me/searches', { kind: 'rental' }));
   const listing = await postListing(server, person, {
     ...(await showing(person, roomPicture(NAME))),
     description: marked('Bright flat.'),
     address: marked('Flat 9, Palm Court, Kharadi'),
   });
   await ok(person.patch(`/listings/${listing.id}`, { rent: 26000 }));
-  const papers = { documentPaths: [await person.upload('kyc')], consent: true };
-  await ok(person.post(`/listings/${listing.id}/property-check`, papers));
   const item = await postItem(server, person, { title: marked('Fridge') });
   await ok(other.put(`/me/saved/${listing.id}`));
   await ok(person.put(`/me/saved/${othersListing.id}`));
@@ -45,19 +46,20 @@ const publish = async ({ server, person, other, othersListing }) => {
   const waitingItem = await postItem(server, person);
   server.ai.mode = 'pass';
   const waitingKyc = await server.submitKyc(person);
-  return { listing, item, waitingListing, waitingItem, waitingKyc };
+  const documents = { documentPaths: [await person.upload('kyc')], consent: true };
+  const waitingCheck = await ok(person.post(`/listings/${listing.id}/property-check`, documents));
+  return { listing, item, waitingListing, waitingItem, waitingKyc, waitingCheck };
 };
 
 const chat = async ({ person, other, othersListing }, { listing }) => {
   const [mine, theirs] = [await person.connect(), await other.connect()];
   const threads = [await openThread(person, othersListing), await openThread(other, listing)];
+  const paymentCode = await codeScreenshot(`upi://pay?pa=${MARK}@okaxis`);
   for (const thread of threads) {
     await say(mine, thread, LASTING_MESSAGE);
-    await say(mine, thread, { imageUrl: await person.upload('chat') });
+    await say(mine, thread, { imageUrl: await person.upload('chat', paymentCode) });
     await say(theirs, thread, { imageUrl: await other.upload('chat') });
   }
-  // Too long for one NOTIFY, so it reaches other nodes through a table.
-  await say(theirs, threads[0], 'न'.repeat(4000));
   theirs.disconnect();
 };
 
@@ -103,6 +105,13 @@ const reportFraud = async ({ server, person, other }) => {
   return { waitingReport, dismissedReport, dispute };
 };
 
+const meetCheat = async ({ server }, { item }) => {
+  const cheat = await server.signUp('Vikram Sethi');
+  await say(await cheat.connect(), await openThread(cheat, item, 'item'), 'Is it still there?');
+  await confirmFraud(server, { phone: cheat.phone });
+  await ok(server.decide(cheat.id, 'reject', { note: 'You are in the fraud register.' }));
+};
+
 const useTools = async ({ person }) => {
   await ok(person.post('/ai/estimate', { ...KHARADI, type: '2BHK', furnishing: 'semi' }));
   const draft = await ok(person.post('/ai/agreement', { ...TERMS, licensorName: NAME }));
@@ -141,7 +150,16 @@ const moderateAndBlock = async ({ server, person }) => {
   await ok(person.put(`/me/blocks/${stranger.id}`));
 };
 
-const CHAPTERS = [publish, joinIn, reportFraud, useTools, rentAndLet, moderateAndBlock, chat];
+const CHAPTERS = [
+  publish,
+  joinIn,
+  reportFraud,
+  meetCheat,
+  useTools,
+  rentAndLet,
+  moderateAndBlock,
+  chat,
+];
 
 /** One `person` uses every feature, with one `other`. Their `records` are those that go with them. */
 export const liveWholeLife = async (server) => {
@@ -149,6 +167,7 @@ export const liveWholeLife = async (server) => {
   await ok(person.patch('/me', { avatarUrl: await person.upload(), habits: { food: 'veg' } }));
   const kyc = await server.submitKyc(person, { withPropertyDoc: true });
   await ok(server.decide(kyc.id, 'approve'));
+  const search = await ok(person.post('/me/searches', { kind: 'rental' }));
 
   const other = withKeys(await server.landlord('Rajesh Kulkarni'));
   const areaKey = emptyCell();
@@ -160,8 +179,10 @@ export const liveWholeLife = async (server) => {
     othersListing: await postListing(server, other, { address: `Flat 2, ${OTHERS_SECRET} Court` }),
     othersPost: await writePost(other, areaKey),
   };
-  const records = { kyc };
+  const records = { kyc, search };
   for (const chapter of CHAPTERS) Object.assign(records, await chapter(life, records));
+  server.clock.move(CODE_RESEND_GAP);
+  await ok(server.nobody.post('/auth/otp/request', { phone: person.phone }));
   await server.jobsDone();
   return { ...life, records };
 };

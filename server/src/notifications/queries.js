@@ -6,7 +6,9 @@ export const insertNotification = (db, notification) =>
   db.row(sql`insert into notifications ${values(notification)} returning *`);
 
 export const findNotification = (db, id) =>
-  db.row(sql`select * from notifications where id = ${id}`);
+  db.row(sql`
+    select n.* from notifications n join users u on u.id = n.user_id and u.deleted_at is null
+    where n.id = ${id}`);
 
 export const pageOfInbox = (db, userId, paging) =>
   pageByTime(db, sql`select * from notifications where user_id = ${userId}`, paging);

@@ -1,3 +1,4 @@
+import { personalPropertyChecks } from './personal.js';
 import { propertyCheckRoutes } from './routes.js';
 import { createPropertyChecks } from './service.js';
 
@@ -6,6 +7,7 @@ export const propertyChecksTopic = (parts) => {
   return {
     service,
     routes: propertyCheckRoutes,
+    personal: { propertyChecks: personalPropertyChecks },
     cases: { 'kyc/property_check': service.reviewCase },
     onEdit: { propertyChecks: service.followEdit },
     onRemove: { propertyChecks: service.followRemoval },

@@ -1,4 +1,5 @@
 import { createAlerts } from './alerts.js';
+import { personalSearches } from './personal.js';
 import { searchRoutes } from './routes.js';
 import { createSearches } from './service.js';
 
@@ -7,6 +8,7 @@ export const searchesTopic = (parts) => {
   return {
     service: { ...createSearches(parts), announce },
     routes: searchRoutes,
+    personal: { searches: personalSearches },
     tasks: { alertSeekers },
     onLive: { searches: (tx, { noun, record }) => noun === 'listing' && announce(tx, record) },
   };
