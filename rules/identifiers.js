@@ -21,6 +21,22 @@ const WORD_AND_GAP = /(\d+|[\p{L}\p{M}]+)([^\d\p{L}\p{M}]*)/gu;
 const ENDS_A_NUMBER = /[;:!?₹%&=।]/;
 const LONGEST_SPELLING = '009109800000001'.length;
 
+const MONEY_WORD =
+  /₹|\/-|(?<![a-z])(?:rs|inr|rupees?|rents?|deposits?|advance|budget|price|range|between|around|salary|lakhs?|month(?:ly)?|kiraya|tak)(?![a-z])|रुप[एय]|किराया|बजट|डिप[ॉो]ज|एडवांस|कीमत/;
+const PHONE_WORD = /(?:\+91|\b(?:call|whatsapp|gpay|paytm|phonepe|number|no|on|to)|नंबर)[ :.-]*$/;
+const TWO_FIVES = /(?<!\d{3}[ ,/-]{0,3})(?<![1-9])([6-9]\d{4}) (\d{5})(?![ ,/-]{0,3}\d{3}|\d)/g;
+const WORDS_BESIDE = { before: 16, after: 10 };
+
+/** "98000 12000" is how a mobile number is written, so it is one unless money is named beside it. */
+const joinHalves = (text) =>
+  text.replace(TWO_FIVES, (both, first, second, at) => {
+    const from = Math.max(0, at - WORDS_BESIDE.before);
+    const beside = text.slice(from, at + both.length + WORDS_BESIDE.after);
+    return MONEY_WORD.test(beside) && !PHONE_WORD.test(text.slice(from, at))
+      ? both
+      : first + second;
+  });
+
 /** Each run of numbers that only spaces or marks keep apart, as its groups of digits. */
 const digitRunsIn = (text) => {
   const runs = [[]];
@@ -38,7 +54,7 @@ const digitRunsIn = (text) => {
     last = part;
   };
 
-  for (const [, word, gap] of text.replace(OTHER_NUMBER, ';').matchAll(WORD_AND_GAP)) {
+  for (const [, word, gap] of joinHalves(text.replace(OTHER_NUMBER, ';')).matchAll(WORD_AND_GAP)) {
     const parts = numberPartsOf(word);
     parts?.forEach(add);
     const endsAmount = gap.includes(',') && /\d\d$/.test(word);
@@ -50,7 +66,7 @@ const digitRunsIn = (text) => {
 const AMOUNT = /^(?!0)\d{0,4}(?:\d00|[27]50|\d[49]99)$/;
 const PIN_CODE = /^[1-8]\d{5}$/;
 
-// "65000 70000" and "600042 8500" have ten digits too.
+// "65000-70000" and "600042 8500" have ten digits too.
 const readsAsAmounts = (groups) =>
   groups.every((group) => AMOUNT.test(group) || PIN_CODE.test(group));
 

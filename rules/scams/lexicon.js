@@ -1,7 +1,9 @@
 // Each vocabulary maps a concept to its words. `_` joins the words of a phrase and `/` gives a
 // choice: "gate/entry_pass" is "gate pass" and "entry pass". The longest phrase wins.
+import { BANKING } from './vocabulary/banking.js';
 import { GRAMMAR } from './vocabulary/grammar.js';
 import { MONEY } from './vocabulary/money.js';
+import { PRESSURE } from './vocabulary/pressure.js';
 import { RENTING } from './vocabulary/renting.js';
 
 const UNSOUNDED = /['’\p{Cf}]|\u093c/gu;
@@ -28,18 +30,25 @@ const addPhrase = (node, [choices, ...rest], concept) => {
   }
 };
 
-export const VOCABULARY = { ...GRAMMAR, ...MONEY, ...RENTING };
+export const VOCABULARY = { ...GRAMMAR, ...MONEY, ...BANKING, ...RENTING, ...PRESSURE };
 for (const [concept, entries] of Object.entries(VOCABULARY)) {
   for (const entry of levelled(entries).split(/\s+/)) addPhrase(phrases, entry.split('_'), concept);
 }
 
-// Hinglish has no fixed spelling: "bataiye", "btaiye" and "bataaie" have one outline.
-const SOUNDS = { ee: 'i', oo: 'u', ye: 'e', ph: 'f', w: 'v', z: 'j', a: '' };
-const outlineOf = (word) =>
-  word.replace(/ee|oo|ye|ph|[wz]|\Ba/g, (sound) => SOUNDS[sound]).replace(/(.)\1+/g, '$1');
-const mayBeMisspelt = (word) => /^[a-z]{5,14}$/.test(word);
+// Spelling is not fixed: "bataiye" and "btaiye" have one outline, as do कूरियर and कुरीयर.
+const SOUNDS = {
+  ...{ ee: 'i', oo: 'u', ye: 'e', ph: 'f', w: 'v', z: 'j', a: '' },
+  ...{ 'ी': 'ि', 'ू': 'ु', 'ॉ': 'ा', 'ै': 'े', न्: 'ं', श: 'स' },
+};
+const SOUND = /ee|oo|ye|ph|w|z|\Ba\B|ी|ू|ॉ|ै|न्|श/g;
+const outlineOf = (word) => word.replace(SOUND, (sound) => SOUNDS[sound]).replace(/(.)\1+/g, '$1');
+// A short word is taken as it stands, unless it has lost its first vowel: "jma", "lgte".
+const mayBeMisspelt = (word) => /^(?:\D{5,14}|[b-df-hj-np-tv-z]{2}[a-z]{1,2})$/.test(word);
 const byOutline = new Map(
-  [...knownWords].filter(mayBeMisspelt).map((word) => [outlineOf(word), word]),
+  [...knownWords]
+    .filter((word) => word.length >= 4)
+    .sort((one, other) => other.length - one.length)
+    .map((word) => [outlineOf(word), word]),
 );
 
 // Only words with no everyday neighbour may be a letter out: "taken" is not "token".

@@ -1,3 +1,4 @@
+import { plotOf } from './order.js';
 import { means, meantTermsOf } from './sense.js';
 import { sentencesOf } from './terms.js';
 
@@ -34,6 +35,9 @@ export const readMessage = (text) => {
     runs(steps, (from, to) => to - from <= distance && terms[from].clause === terms[to].clause);
 
   return {
+    plot: plotOf(terms),
+    /** How many of them are somewhere in the text. */
+    count: (...wanted) => wanted.filter(hasOne).length,
     /** Each is somewhere in the text. */
     has: (...wanted) => wanted.every(hasOne),
     /** They come in this order, each within `distance` of the last. */

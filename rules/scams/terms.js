@@ -9,10 +9,17 @@ const ENDS_CLAUSE = new Set(',;:');
 const STARTS_WITH_DIGIT = /^\p{Nd}/u;
 // Sums are round. A flat's number, a year and a PIN code seldom are.
 const SUM = /^(?:[1-9]\d?,?\d?(?:\d0|[49]9)|[\d,]{1,6}000|\d+k)$/;
+const FIGURE = /^\d{4,6}$/;
 
-const isSum = (word) => STARTS_WITH_DIGIT.test(word) && SUM.test(asciiDigits(word));
+const conceptsOfNumber = (digits) => {
+  if (SUM.test(digits)) return ['sum'];
+  return FIGURE.test(digits) ? ['figure'] : null;
+};
 
-/** A text as sentences, each `{terms, isQuestion}`. A term is a word or phrase: `{concepts, clause}`. */
+/**
+ * A text as sentences, each `{terms, isQuestion}`. A term is a word or phrase:
+ * `{concepts, clause, sentence}`.
+ */
 export const sentencesOf = (text) => {
   const words = (levelled(text).match(PIECE) ?? []).map(respelt);
   const sentences = [];
@@ -31,7 +38,8 @@ export const sentencesOf = (text) => {
       clause += 1;
     } else {
       if (concepts.includes('pause')) clause += 1;
-      terms.push({ concepts: isSum(word) ? ['sum'] : concepts, clause });
+      const ofNumber = STARTS_WITH_DIGIT.test(word) && conceptsOfNumber(asciiDigits(word));
+      terms.push({ concepts: ofNumber || concepts, clause, sentence: sentences.length });
     }
   }
   return terms.length > 0 ? [...sentences, { terms, isQuestion: false }] : sentences;

@@ -53,6 +53,22 @@ describe('findPhones', () => {
   });
 
   for (const text of [
+    '98000 12000',
+    'call me, 98000 12000',
+    '+91 98000 12000',
+    'send the deposit to 98000 12000',
+    'नंबर ९८००० १२००० है',
+  ]) {
+    test(`reads round halves in ${text}`, () =>
+      assert.deepEqual(findPhones(text), ['+919800012000']));
+  }
+
+  for (const text of [
+    'deposit and rent 98000 12000',
+    '₹98000 12000',
+    '65000 70000 per month',
+    'बजट 65000 70000',
+    '60000 65000 70000',
     'Rent is ₹65,000 and deposit 1,50,000',
     'budget 65000-70000',
     '65,000 - 70,000',
@@ -84,7 +100,7 @@ describe('findPhones', () => {
   test('no list of rents is a number', () => {
     const rents = fc.array(fc.integer({ min: 5, max: 9999 }).map((hundreds) => hundreds * 100));
     check(rents, fc.constantFrom(' ', ', ', '-', '/', '\n'), (amounts, gap) => {
-      assert.deepEqual(findPhones(amounts.join(gap)), []);
+      assert.deepEqual(findPhones(`rents: ${amounts.join(gap)}`), []);
     });
   });
 });

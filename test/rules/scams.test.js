@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import fc from 'fast-check';
 import { scamSignalsIn } from '../../rules/scams/index.js';
 import { VOCABULARY } from '../../rules/scams/lexicon.js';
-import { HELD_OUT, TUNING } from '../support/scamMessages.js';
+import { HELD_OUT, TUNING, VOICES } from '../support/scamMessages.js';
 
 const codesIn = (text) => scamSignalsIn(text).map(({ code }) => code);
 const check = (...args) => fc.assert(fc.property(...args), { seed: 7, numRuns: 300 });
@@ -56,14 +56,47 @@ test('a warning or a question about a trick is not the trick', () => {
   assert.deepEqual(codesIn('This is not a scam, just pay for the gate pass'), ['visit_fee']);
 });
 
+// Each pair differs only in the point that it names.
+const PAIRS = {
+  'which comes first': ['Token first, then the visit', 'The visit first, then token'],
+  'what a denial reaches': ['no need to visit send 2000', 'no need to visit or send 2000'],
+  'a Hindi verb of two words': ['otp de dena', 'otp mat de dena'],
+  'who pays': ['2000 bhejo phir flat dekhna', '2000 bhejunga phir flat dekhunga'],
+  'a visit put off, not refused': [
+    'Cannot show it, the deposit has to be paid',
+    'Cannot show it, come tomorrow. The deposit has to be paid',
+  ],
+  'who gets the code': ['Tell me the OTP for the gate', 'Tell the OTP at the gate'],
+  'whose words they are': ['Pay the gate pass fee', 'He asked me to pay the gate pass fee'],
+  'dropped vowels': ['phle 500 jma kro fir dkhna', 'phle dkhna fir 500 jma kro'],
+  'when goods are paid for': [
+    'Pay 900 first and I will courier it',
+    'I will courier it, pay 900 on delivery',
+  ],
+};
+
+for (const [point, texts] of Object.entries(PAIRS)) {
+  test(`a trick is told from honest talk by ${point}`, () => {
+    assert.deepEqual(
+      texts.map((text) => codesIn(text).length > 0),
+      [true, false],
+    );
+  });
+}
+
 const shareWarned = (messages, label) => {
   const chosen = messages.filter((message) => message.label === label);
   return chosen.filter(({ text }) => codesIn(text).length > 0).length / chosen.length;
 };
 
-test('the labelled messages fare no worse than they have', () => {
-  assert.ok(shareWarned(TUNING, 'scam') >= 0.95);
-  assert.ok(shareWarned(TUNING, 'honest') <= 0.005);
+test('the messages that the rules were tuned on stay right', () => {
+  for (const messages of [TUNING, VOICES]) {
+    assert.ok(shareWarned(messages, 'scam') >= 0.95);
+    assert.ok(shareWarned(messages, 'honest') <= 0.005);
+  }
+});
+
+test('held-out messages fare as the docs say', () => {
   assert.ok(shareWarned(HELD_OUT, 'scam') >= 0.8);
   assert.ok(shareWarned(HELD_OUT, 'honest') <= 0.045);
 });

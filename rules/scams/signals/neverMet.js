@@ -3,25 +3,30 @@ import { visitComesFirst, visitIsRefused, visitWaitsForPayment } from '../order.
 const sendsKeys = ({ has, near, inOrder }) =>
   near(6, 'keys', 'courier') ||
   inOrder(4, 'courier', 'demand', 'keys') ||
-  (has('abroad away') && (has('keys', 'courier') || near(4, 'keys', 'send own-send arrived')));
+  (has('keys') && inOrder(6, 'command afterThat', 'courier')) ||
+  (has('abroad away not-meet not-see') &&
+    (has('keys', 'courier') || near(4, 'keys', 'send own-send arrived receive')));
 
 export const absentOwner = {
   code: 'absent_owner',
   message:
     'An owner who is far away and will send the keys once you pay is a well-known trick. No keys come. Pay only after someone has let you in.',
   isIn: (message) => {
-    const { has, inClause } = message;
+    const { has, near } = message;
     if (!has('keys abroad away')) return false;
     const speaksOfMoney = has('demand rentDemand advance money fee');
     if (sendsKeys(message) && !has('seen inPerson')) {
-      return speaksOfMoney || has('abroad away') || visitIsRefused(message);
+      return speaksOfMoney || has('abroad away', 'courier') || visitIsRefused(message);
     }
     if (!has('abroad away') || visitComesFirst(message)) return false;
     if (visitWaitsForPayment(message)) return true;
-    if (visitIsRefused(message) || inClause(2, 'away', 'see'))
-      return has('demand rentDemand') || (has('abroad') && speaksOfMoney);
-    const wantsMoney = has('demand') || (has('keys') && inClause(3, 'after', 'advance money'));
-    return has('abroad') && wantsMoney && !has('see');
+    if (has('see')) return false;
+    if (visitIsRefused(message)) return has('demand') || (has('abroad') && speaksOfMoney);
+    return (
+      has('abroad') &&
+      !has('refund dues') &&
+      (has('demand') || (has('keys') && near(3, 'after afterThat first', 'advance money')))
+    );
   },
 };
 
@@ -30,16 +35,25 @@ export const postedOfficer = {
   message:
     'Fraudsters pose as posted army officers, with stolen ID cards, and offer or ask for money without meeting. Either way, the money leaves your account.',
   isIn: (message) => {
-    const { has, near } = message;
+    const { has, near, count } = message;
     if (!has('forces') || near(4, 'forces', 'civilian') || visitComesFirst(message)) return false;
     if (visitWaitsForPayment(message)) return true;
-    if (visitIsRefused(message)) return has('demand rentDemand offer rentOffer advance money');
-    if (has('see meet')) return false;
+    if (visitIsRefused(message))
+      return has('demand rentDemand offer rentOffer advance money wallet qr');
+    if (has('see meet paid dues')) return false;
+    const signs = count(
+      'offer rentOffer',
+      'advance money fee',
+      'wallet qr',
+      'courier',
+      'procedure',
+      'first urgent hold',
+    );
     return (
       has('demand') ||
-      has('offer', 'advance first urgent posted wallet qr hold') ||
-      has('posted', 'fee wallet qr courier') ||
-      near(4, 'advance', 'first urgent')
+      signs >= 2 ||
+      (near(3, 'wallet', 'tell send') && !has('rent')) ||
+      has('posted', 'offer fee wallet qr courier')
     );
   },
 };
