@@ -85,7 +85,9 @@ export const advanceUnseen = {
     'Asks for a token or advance before you have seen the place or the item. It may not exist, or not be theirs. Visit first, and pay after.',
   isIn: (message) => {
     const { has, near } = message;
-    if (has('tradesman')) return false;
+    // One payment gets one warning.
+    if (has('tradesman') || (!has('advance not-advance hold') && visitFee.isIn(message)))
+      return false;
     if (has('advance not-advance hold rentDemand') && visitWaitsForPayment(message)) return true;
     if (has('advance sum fee') && waitsForBooking(message)) return true;
     if (visitComesFirst(message)) return false;
