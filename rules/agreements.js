@@ -66,7 +66,8 @@ const withinTerm = (name, label) =>
   z.refine((fields) => fields[name] <= fields.termMonths, {
     path: [name],
     error: `The ${label} cannot be longer than the term.`,
-    when: ({ value }) => value?.termMonths >= 1 && Number.isInteger(value[name]),
+    when: ({ value }) =>
+      [value?.termMonths, value?.[name]].every(Number.isInteger) && value.termMonths >= 1,
   });
 
 export const agreementTerms = terms.check(

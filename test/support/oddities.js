@@ -46,6 +46,7 @@ const nested = (depth) => (depth === 0 ? 1 : [nested(depth - 1)]);
 const SHAPES = [
   ...[undefined, null, true, false, [], {}, [null], [[]], ['a', 'b'], [{}], nested(40)],
   { length: 1e9 },
+  { length: { toString: 1 } },
   { toString: 1, valueOf: 1 },
   ...ODD_KEYS.map((key) => ({ [key]: { isModerator: true } })),
 ];
