@@ -1,0 +1,88 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import {
+  createIncoming,
+  createOutgoing,
+  OVERTAKEN_MS,
+  PULSE_MS,
+  SILENCE_MS,
+} from '../../server/src/core/relay.js';
+
+const link = (t) => {
+  t.mock.timers.enable({ apis: ['setTimeout', 'setInterval'] });
+  const [batches, heard] = [[], []];
+  const outgoing = createOutgoing((batch) => batches.push(batch));
+  const { receive } = createIncoming({
+    deliver: (event) => heard.push(event),
+    onMissed: () => heard.push('missed'),
+  });
+  const pass = (ms) => t.mock.timers.tick(ms);
+  return {
+    outgoing,
+    batches,
+    heard,
+    pass,
+    sendApart: (...events) => events.forEach((event) => outgoing.add(event) ?? pass(10)),
+    arrive: (...numbers) => numbers.forEach((number) => receive(batches[number - 1])),
+  };
+};
+
+test('an event leaves at once, and those close behind it leave together', (t) => {
+  const { outgoing, batches, pass } = link(t);
+  ['a', 'b', 'c'].forEach(outgoing.add);
+  assert.equal(batches.length, 1);
+  pass(10);
+  assert.deepEqual(
+    batches.map(({ events }) => events),
+    [['a'], ['b', 'c']],
+  );
+});
+
+test('batches that overtake each other are delivered in order', (t) => {
+  const { sendApart, arrive, pass, heard } = link(t);
+  sendApart('a', 'b', 'c', 'd');
+  arrive(1, 4, 3, 2);
+  pass(OVERTAKEN_MS);
+  assert.deepEqual(heard, ['a', 'b', 'c', 'd']);
+});
+
+test('a lost batch is noticed, and holds up the rest only briefly', (t) => {
+  const { sendApart, arrive, pass, heard } = link(t);
+  sendApart('a', 'b', 'c', 'd');
+  arrive(1, 4, 3);
+  pass(OVERTAKEN_MS);
+  assert.deepEqual(heard, ['a', 'c', 'd', 'missed']);
+});
+
+test('a lost batch is noticed when no event follows it', (t) => {
+  const { sendApart, arrive, pass, heard } = link(t);
+  sendApart('a', 'b');
+  pass(PULSE_MS);
+  arrive(1, 3);
+  pass(OVERTAKEN_MS);
+  assert.deepEqual(heard, ['a', 'missed']);
+});
+
+test("a node's first batches are missed like any other", (t) => {
+  const { sendApart, arrive, heard } = link(t);
+  sendApart('a', 'b');
+  arrive(2);
+  assert.deepEqual(heard, ['missed', 'b']);
+});
+
+test('a node that falls silent may have left something unsaid', (t) => {
+  const { sendApart, arrive, pass, heard } = link(t);
+  sendApart('a');
+  arrive(1);
+  pass(SILENCE_MS);
+  assert.deepEqual(heard, ['a', 'missed']);
+});
+
+test('a node that stops cleanly sends what it holds, and is not missed', (t) => {
+  const { outgoing, arrive, pass, heard } = link(t);
+  ['a', 'b'].forEach(outgoing.add);
+  outgoing.close();
+  arrive(1, 2);
+  pass(SILENCE_MS);
+  assert.deepEqual(heard, ['a', 'b']);
+});
