@@ -15,7 +15,7 @@ create index notifications_unread on notifications (user_id) where read_at is nu
 create index on notifications (about_user_id) where about_user_id is not null;
 
 -- Where the Socket.IO adapter puts events too large for NOTIFY.
-create table socket_io_attachments (
+create unlogged table socket_io_attachments (
   id bigserial unique,
   created_at timestamptz default now(),
   payload bytea

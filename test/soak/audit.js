@@ -8,6 +8,7 @@ const essenceOf = ({ id, seq, clientId, senderId, text }) => [id, seq, clientId,
 /** Holds what was queued and acknowledged, in `sent`, against the database and every phone. */
 export const auditMessages = async ({ db, threads, phones, sent }) => {
   const faults = { lost: 0, doubled: 0, reordered: 0, wrongTranscripts: 0 };
+  const acknowledged = [...sent.values()].filter(({ id }) => id);
   const stored = new Map();
 
   for (const thread of threads) {
@@ -28,7 +29,7 @@ export const auditMessages = async ({ db, threads, phones, sent }) => {
         faults.wrongTranscripts += 1;
     }
   }
-  for (const message of sent.values())
+  for (const message of acknowledged)
     if (!isDeepStrictEqual(stored.get(message.clientId), essenceOf(message))) faults.lost += 1;
   return faults;
 };

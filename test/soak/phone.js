@@ -1,5 +1,6 @@
 import { QueryClient, QueryObserver } from '@tanstack/react-query';
 import { io } from 'socket.io-client';
+import { request } from 'undici';
 import { createStore } from 'zustand/vanilla';
 import { keepSending, outboxIn } from '../../src/utils/outbox.js';
 import { createTranscript, hasGap } from '../../src/utils/transcript.js';
@@ -13,8 +14,8 @@ const TURNED_AWAY_RETRY_MS = 3000;
  */
 export const openPhone = ({ person, threads, address, tally, onSent }) => {
   const token = person.tokens.accessToken;
-  const http = byMethod(async (method, ...request) => {
-    const reply = await createClient(address(), token)[method](...request);
+  const http = byMethod(async (method, ...call) => {
+    const reply = await createClient(address(), token)[method](...call);
     if (reply.status >= 400) tally(reply.body.code);
     return reply;
   });
@@ -35,14 +36,21 @@ export const openPhone = ({ person, threads, address, tally, onSent }) => {
       queries: { retry: (failures, { status }) => failures < 1 && !(status < 500) },
     },
   });
+  // Every phone asks at once after a fault, and `fetch` would make this process the bottleneck.
+  const fetchHistory = async (id, query) => {
+    const headers = { authorization: `Bearer ${token}` };
+    const reply = await request(`${address()}/threads/${id}/messages`, { query, headers });
+    const body = await reply.body.json();
+    if (reply.statusCode === 200) return body;
+    tally(body.code);
+    throw Object.assign(new Error(body.message), { status: reply.statusCode });
+  };
   const openChat = ({ id }) => {
+    let held = [];
     const transcript = createTranscript({
-      read: () => queries.getQueryData([id]),
-      write: (messages) => queries.setQueryData([id], messages),
-      fetchPage: async (query) => {
-        const reply = await http.get(`/threads/${id}/messages?${new URLSearchParams(query)}`);
-        return reply.status === 200 ? reply.body : Promise.reject(reply);
-      },
+      read: () => held,
+      write: (messages) => (held = messages),
+      fetchPage: (query) => fetchHistory(id, query),
     });
     const query = { queryKey: [id], queryFn: transcript.catchUp, initialData: [] };
     new QueryObserver(queries, query).subscribe(() => {});

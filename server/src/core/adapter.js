@@ -10,6 +10,7 @@ export const openAdapter = ({ databaseUrl, log, onListening }) => {
   let isClosed = false;
   let wasLost = false;
   let letGo;
+  let latest;
 
   // The adapter never gives back a listener that dropped, and asks for two more if it dropped
   // during LISTEN. So it is lent one at a time, which is taken back here.
@@ -36,9 +37,11 @@ export const openAdapter = ({ databaseUrl, log, onListening }) => {
 
   return {
     adapter: createAdapter(
-      { connect, query: (...statement) => pool.query(...statement) },
+      { connect, query: (...statement) => (latest = pool.query(...statement)) },
       { errorHandler: (err) => log.warn({ err }, 'live event not shared') },
     ),
+    /** Resolves once the adapter's latest statement is over, however it ended. */
+    flushed: () => Promise.allSettled([latest]),
     close: () => {
       isClosed = true;
       letGo?.();

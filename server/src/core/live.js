@@ -44,7 +44,10 @@ export const createLive = ({ databaseUrl, db, log }) => {
 
   const deliver = (event) => heard.emit(...event);
   const incoming = createIncoming({ deliver, onMissed });
-  const outgoing = createOutgoing((batch) => io.serverSideEmit('batch', batch));
+  const outgoing = createOutgoing((batch) => {
+    io.serverSideEmit('batch', batch);
+    return postgres.flushed();
+  });
   io.on('batch', incoming.receive);
 
   const toNodes = (...event) => {

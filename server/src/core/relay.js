@@ -3,33 +3,34 @@ import { randomUUID } from 'node:crypto';
 // A NOTIFY for each event would cost nearly as much as storing a message.
 const BATCH_GAP_MS = 2;
 export const PULSE_MS = 1000;
-export const OVERTAKEN_MS = 500;
+export const OVERTAKEN_MS = 1000;
 export const SILENCE_MS = 4000;
 
 /**
  * Gathers this node's events into numbered batches for `publish`. An event leaves at once unless a
- * batch just has. A quiet node sends empty ones, so that a lost batch always shows as a gap.
+ * batch is on its way, so a slow database makes batches larger and never makes a queue of them.
+ * A quiet node sends empty ones, so that a lost batch always shows as a gap.
  */
 export const createOutgoing = (publish) => {
   const node = randomUUID();
-  let events = [];
+  const events = [];
   let number = 0;
-  let pause;
+  let isSending = false;
 
-  const send = (marks) => {
-    publish({ node, number: (number += 1), events, ...marks });
-    events = [];
-  };
-  const sendWaiting = () => {
-    pause = events.length > 0 && setTimeout(sendWaiting, BATCH_GAP_MS);
-    if (pause) send();
+  const send = (marks) =>
+    publish({ node, number: (number += 1), events: events.splice(0), ...marks });
+  const sendWaiting = async () => {
+    isSending = true;
+    while (events.length > 0)
+      await Promise.all([send(), new Promise((resolve) => setTimeout(resolve, BATCH_GAP_MS))]);
+    isSending = false;
   };
   const pulse = setInterval(send, PULSE_MS);
 
   return {
     add: (event) => {
       events.push(event);
-      if (!pause) sendWaiting();
+      if (!isSending) sendWaiting();
     },
     close: () => {
       clearInterval(pulse);
