@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import fc from 'fast-check';
 import { scamSignalsIn } from '../../rules/scams/index.js';
 import { VOCABULARY } from '../../rules/scams/lexicon.js';
-import { HELD_OUT, TUNING, VOICES } from '../support/scamMessages.js';
+import { HELD_OUT, INDEPENDENT, TUNING, VOICES } from '../support/scamMessages.js';
 
 const codesIn = (text) => scamSignalsIn(text).map(({ code }) => code);
 const check = (...args) => fc.assert(fc.property(...args), { seed: 7, numRuns: 300 });
@@ -99,6 +99,8 @@ test('the messages that the rules were tuned on stay right', () => {
 test('held-out messages fare as the docs say', () => {
   assert.ok(shareWarned(HELD_OUT, 'scam') >= 0.84);
   assert.ok(shareWarned(HELD_OUT, 'honest') <= 0.048);
+  assert.ok(shareWarned(INDEPENDENT, 'scam') >= 0.98);
+  assert.ok(shareWarned(INDEPENDENT, 'honest') <= 0.005);
 });
 
 test('case, spacing, emoji and a greeting change nothing', () => {

@@ -26,6 +26,13 @@ export const TUNING = messages.filter(({ text }) => !isHeldOut(text));
 /** Only ever counted. Tuning the rules on a miss from here would make the count meaningless. */
 export const HELD_OUT = messages.filter(({ text }) => isHeldOut(text));
 
+/** Only ever counted too. Its writer had seen neither the rules nor the other messages. */
+export const INDEPENDENT = linesOf('independent.txt').map(({ heading, text }) => ({
+  label: heading,
+  batch: 'whole',
+  text,
+}));
+
 /** More messages to tune on, one file for each way of writing. None of them is held out. */
 export const VOICES = readdirSync(new URL('voices', FIXTURES)).flatMap((file) =>
   linesOf(`voices/${file}`).map(({ heading, text }) => ({ label: heading, text })),
