@@ -9,11 +9,13 @@ export const RENT_MARKS = {
   above: 'Above the usual range',
 };
 
-/** Where a rent lies on its area's range. Under half of the median is how scams are baited. */
-export const rentMarkOf = (rent, { low, median, high }) => {
-  if (rent > high) return 'above';
-  if (rent >= low) return 'within';
-  return rent < median / 2 ? 'far_below' : 'below';
+/** Under half of the median is how scams are baited. */
+export const isFarBelow = (rent, { median }) => rent * 2 < median;
+
+export const rentMarkOf = (rent, range) => {
+  if (isFarBelow(rent, range)) return 'far_below';
+  if (rent < range.low) return 'below';
+  return rent > range.high ? 'above' : 'within';
 };
 
 /** A flatmate pays a share, which the rents of whole homes say nothing about. */

@@ -11,7 +11,14 @@ const TYPES = '2BHK 1BHK 3BHK+ 2BHK 2BHK 2BHK 2BHK 1BHK 1BHK 1RK house PG room r
 );
 const TEST_LANDLORDS_HOMES = 3;
 
-export const loadListings = async ({ parts, people, area, draw, upload, ago }) => {
+export const postHome = async ({ parts, upload }, { owner, pictures, ...home }) => {
+  const photos = await Promise.all(pictures.map((svg) => upload(owner, svg)));
+  const listing = listingInput.parse({ ...home, photos });
+  return parts.db.transaction((tx) => parts.listings.create(tx, owner, listing));
+};
+
+export const loadListings = async (stage) => {
+  const { people, area, draw, ago } = stage;
   const random = createRandom('listings');
   const nearby = (degrees) => degrees + (random.next() - 0.5) * 0.012;
 
@@ -35,11 +42,5 @@ export const loadListings = async ({ parts, people, area, draw, upload, ago }) =
     });
 
   await Promise.all(plans.flatMap(({ pictures }) => pictures).map(draw));
-  for (const { owner, pictures, ...home } of plans) {
-    await ago(random.int(1, 500) * HOUR, async () => {
-      const photos = await Promise.all(pictures.map((svg) => upload(owner, svg)));
-      const listing = listingInput.parse({ ...home, photos });
-      await parts.db.transaction((tx) => parts.listings.create(tx, owner, listing));
-    });
-  }
+  for (const plan of plans) await ago(random.int(1, 500) * HOUR, () => postHome(stage, plan));
 };

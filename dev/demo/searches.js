@@ -1,1 +1,45 @@
-export const loadSearches = async () => {};
+import { areaLabel } from '../../rules/areas.js';
+import { ASK_AFTER_DAYS } from '../../rules/availability.js';
+import { listingQuery } from '../../rules/listings.js';
+import { savedSearchInput } from '../../rules/searches.js';
+import { DAY } from '../../rules/time.js';
+import { createRandom } from '../random.js';
+import { inventHome } from './homes.js';
+import { postHome } from './listings.js';
+import { LOCALITIES } from './places.js';
+
+const SEARCHES = {
+  Kharadi: { kind: 'rental', type: '2BHK', rentMax: 45_000 },
+  'Viman Nagar': { kind: 'flatmate', genderPref: 'female', radiusKm: 5 },
+};
+const SHORTLIST = ['Hadapsar', 'Kalyani Nagar', 'Viman Nagar', 'Kharadi'];
+
+export const loadSearches = async (stage) => {
+  const { parts, people, area, ago, runJobs } = stage;
+  const { db, listings, saved, searches, availability } = parts;
+  const { seeker, landlord, landlords } = people;
+  const random = createRandom('searches');
+
+  const listFlatIn = async (name, owner) => {
+    const place = area(name, 'Pune');
+    const home = inventHome({ type: '2BHK', usualRent: LOCALITIES.Pune[name] }, random);
+    await postHome(stage, { ...place, ...home, owner, areaName: areaLabel(place) });
+    await runJobs();
+  };
+
+  await ago((ASK_AFTER_DAYS + 1) * DAY, () => listFlatIn('Wakad', landlord));
+  await availability.checkAll();
+
+  for (const name of SHORTLIST) {
+    const { geohash } = area(name, 'Pune');
+    const query = listingQuery.parse({ geohash, radiusKm: 1, kind: 'rental', type: '2BHK' });
+    const { items } = await listings.search(seeker, query);
+    await saved.save(seeker, items.at(-1).id);
+  }
+
+  for (const [name, filters] of Object.entries(SEARCHES)) {
+    const search = savedSearchInput.parse({ ...filters, geohash: area(name, 'Pune').geohash });
+    await db.transaction((tx) => searches.save(tx, seeker, search));
+  }
+  await listFlatIn('Kharadi', landlords[0]);
+};

@@ -1,4 +1,4 @@
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useMutation, useQueries, useQuery, useQueryClient } from '@tanstack/react-query';
 import { badgeCovers } from '../../rules/kyc';
 import { publishingApi } from '../services/publishing';
 import { toast } from '../utils/toast';
@@ -10,6 +10,14 @@ export const createPublishingHooks = (collection, lifecycle) => {
   const api = publishingApi(collection);
   const listsKey = [collection, 'lists'];
   const recordKey = (id) => [collection, 'one', id];
+
+  const recordQuery = (queryClient, id) => ({
+    queryKey: recordKey(id),
+    queryFn: () => api.read(id),
+    initialData: () => findInLists(queryClient, listsKey, id),
+    initialDataUpdatedAt: 0,
+    meta: { stored: true, live: true },
+  });
 
   const useRemember = () => {
     const queryClient = useQueryClient();
@@ -39,15 +47,11 @@ export const createPublishingHooks = (collection, lifecycle) => {
         meta: { stored: true, live: true },
       }),
 
-    useOne: (id) => {
+    useOne: (id) => useQuery(recordQuery(useQueryClient(), id)),
+
+    useSeveral: (ids) => {
       const queryClient = useQueryClient();
-      return useQuery({
-        queryKey: recordKey(id),
-        queryFn: () => api.read(id),
-        initialData: () => findInLists(queryClient, listsKey, id),
-        initialDataUpdatedAt: 0,
-        meta: { stored: true, live: true },
-      });
+      return useQueries({ queries: ids.map((id) => recordQuery(queryClient, id)) });
     },
 
     /** Gives `save(values, attemptKey)`. A new post by someone not yet verified is kept as a draft. */

@@ -5,6 +5,7 @@ import { ok } from '../support/client.js';
 import { postListing } from '../support/listings.js';
 import { expect, test } from './support/fixtures.js';
 import { rooms, signIn } from './support/journeys.js';
+import { restartOffline } from './support/offline.js';
 import { checkScreen } from './support/screens.js';
 import { addPhotos, choose, field, see, seeNo, shown, tap } from './support/steps.js';
 
@@ -80,17 +81,6 @@ test('acceptance 9: two people chat, and the one who is then blocked cannot send
   await see(rajesh, 'You have blocked nobody');
   await expect(field(asha, 'Message')).toBeVisible();
 });
-
-/** A phone holds the app itself, so its own files load in airplane mode. Nothing else does. */
-const restartOffline = async (page) => {
-  // Chromium does not know that a page handed to it is local, and asks before it reaches our server.
-  await page.context().grantPermissions(['local-network-access']);
-  await page.route('**/*', async (route, request) => {
-    if (!['document', 'script', 'font'].includes(request.resourceType())) return route.abort();
-    return route.fulfill({ response: await route.fetch() });
-  });
-  await page.reload();
-};
 
 test('acceptance 10: a message written in airplane mode is queued, outlives a restart, and is delivered', async ({
   server,

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { formatRupees } from '../../../rules/money';
 import { colors, radius } from '../../theme';
+import Icon from '../common/Icon';
 import Row from '../common/Row';
 import Stack from '../common/Stack';
 import Text from '../common/Text';
@@ -8,10 +9,13 @@ import Text from '../common/Text';
 // The median stands in the middle, and the band's longer side reaches this share of the track.
 const REACH = 0.38;
 
-/** A band of rents from `low` to `high`, with a mark at the `median`. */
-const RangeBar = ({ range: { low, median, high } }) => {
+const PIN_WIDTH = 96;
+
+/** A band of rents from `low` to `high`, with a mark at the `median`. A `pin` is `{label, rent}`. */
+const RangeBar = ({ range: { low, median, high }, pin }) => {
   const figures = Object.entries({ Low: low, Median: median, High: high });
-  const longer = Math.max(median - low, high - median, 1);
+  const spoken = pin ? [[pin.label, pin.rent], ...figures] : figures;
+  const longer = Math.max(...spoken.map(([, rent]) => Math.abs(rent - median)), 1);
   const inset = (side) => `${100 * (0.5 - (REACH * side) / longer)}%`;
 
   return (
@@ -19,8 +23,16 @@ const RangeBar = ({ range: { low, median, high } }) => {
       gap={10}
       accessible
       role="img"
-      aria-label={figures.map(([name, rent]) => `${name} ${formatRupees(rent)}`).join(', ')}
+      aria-label={spoken.map(([name, rent]) => `${name} ${formatRupees(rent)}`).join(', ')}
     >
+      {pin && (
+        <View style={[styles.pin, { left: inset(median - pin.rent) }]}>
+          <Text variant="tag" color={colors.ink}>
+            {pin.label}
+          </Text>
+          <Icon name="map-marker" size={24} color={colors.ink} />
+        </View>
+      )}
       <View style={styles.track}>
         <View style={[styles.band, { left: inset(median - low), right: inset(high - median) }]} />
         <View style={styles.mark} />
@@ -42,6 +54,7 @@ const RangeBar = ({ range: { low, median, high } }) => {
 };
 
 const styles = StyleSheet.create({
+  pin: { alignItems: 'center', marginBottom: -14, marginLeft: -PIN_WIDTH / 2, width: PIN_WIDTH },
   track: {
     alignItems: 'center',
     backgroundColor: colors.border,

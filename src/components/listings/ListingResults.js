@@ -11,7 +11,8 @@ import Row from '../common/Row';
 import CheckField from '../form/CheckField';
 import ChoiceField from '../form/ChoiceField';
 import RupeeField from '../form/RupeeField';
-import SearchResults from '../publishing/SearchResults';
+import SearchResults, { searchAround } from '../publishing/SearchResults';
+import AlertChip from '../searches/AlertChip';
 import ListingCard from './ListingCard';
 import { listingView } from './listingView';
 
@@ -64,6 +65,7 @@ const ListingResults = ({ kind, area, filters, onFilters }) => (
     onFilters={onFilters}
     filterForm={FILTER_FORM}
     sorts={SORTS}
+    chips={<AlertChip area={area} search={searchAround(area, { ...filters, kind })} />}
     renderRow={(listing) => <ListingCard listing={listing} area={area} />}
   />
 );

@@ -6,9 +6,9 @@ import Touchable from '../common/Touchable';
 import FullScreenPhotos from './FullScreenPhotos';
 import Photo from './Photo';
 
-const HEIGHT = 260;
+const SHAPE = 4 / 3;
 
-/** Photos to swipe through. A tap opens them full screen. */
+/** Photos to swipe through, each whole over a blur of itself. A tap opens them full screen. */
 const PhotoGallery = ({ urls, isPrivate }) => {
   const [width, setWidth] = useState(0);
   const [page, setPage] = useState(0);
@@ -31,13 +31,20 @@ const PhotoGallery = ({ urls, isPrivate }) => {
             key={url}
             aria-label={`Open photo ${index + 1}`}
             onPress={() => setOpened(index)}
-            style={{ height: HEIGHT, width }}
+            style={[styles.slide, { height: width / SHAPE, width }]}
           >
+            <Photo url={url} isPrivate={isPrivate} blurRadius={24} style={styles.backdrop} />
             {/* The list has already loaded a thumbnail, which shows until the large size arrives. */}
-            <Photo url={url} isPrivate={isPrivate} style={StyleSheet.absoluteFill} />
-            {Math.abs(index - page) <= 1 && (
-              <Photo url={url} size="display" isPrivate={isPrivate} style={styles.large} />
-            )}
+            {(Math.abs(index - page) <= 1 ? ['thumb', 'display'] : ['thumb']).map((size) => (
+              <Photo
+                key={size}
+                url={url}
+                size={size}
+                isPrivate={isPrivate}
+                contentFit="contain"
+                style={styles.whole}
+              />
+            ))}
           </Touchable>
         ))}
       </ScrollView>
@@ -59,8 +66,10 @@ const PhotoGallery = ({ urls, isPrivate }) => {
 };
 
 const styles = StyleSheet.create({
-  gallery: { backgroundColor: colors.border, height: HEIGHT },
-  large: { backgroundColor: 'transparent', flex: 1 },
+  gallery: { aspectRatio: SHAPE, backgroundColor: colors.border },
+  slide: { overflow: 'hidden' },
+  backdrop: { flex: 1, opacity: 0.6 },
+  whole: { backgroundColor: 'transparent', height: '100%', position: 'absolute', width: '100%' },
   counter: {
     backgroundColor: colors.ink,
     borderRadius: radius.pill,

@@ -9,6 +9,7 @@ const ACTIONS = {
   publish: { title: 'Publish', done: 'Sent for review' },
   pause: { title: 'Pause', done: 'Paused' },
   resume: { title: 'Resume', done: 'Resumed' },
+  confirm: { title: 'Yes, still free', done: 'Thank you. It stays live.' },
   relist: { title: 'Sell again', done: 'Put back on sale' },
   sold: {
     title: 'Mark sold',

@@ -38,6 +38,7 @@ const OwnRow = ({ view, record }) => {
           {rejectReason}
         </Text>
       )}
+      {view.OwnerPrompt && <view.OwnerPrompt view={view} record={record} />}
       {status === 'draft' && (
         <ActionButton view={view} record={record} action="publish" size="sm" />
       )}

@@ -40,6 +40,7 @@ const Loaded = ({ view, record, corner, children }) => {
         <Scroller flush>
           <PhotoGallery urls={record.photos} isPrivate={record.status !== 'active'} />
           <Stack gap={20} style={styles.body}>
+            {isMine && view.OwnerPrompt && <view.OwnerPrompt view={view} record={record} />}
             {isMine && <StatusNotice view={view} record={record} />}
             <Stack gap={6}>
               <Text variant="title" role="heading">
@@ -49,6 +50,7 @@ const Loaded = ({ view, record, corner, children }) => {
                 {record.areaName} · {timeAgo(record.createdAt)}
               </Fact>
               <Price view={view} record={record} />
+              {view.PriceMark && <view.PriceMark record={record} isMine={isMine} />}
             </Stack>
             {children(record, { isMine })}
             {!isMine && (

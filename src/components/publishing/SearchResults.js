@@ -38,7 +38,7 @@ export const searchAround = (area, filters) => ({
 
 /**
  * Nearby listings or items under their filter, distance and order chips. `filterForm` is
- * `{schema, blank, Fields}` for the sheet. `header` goes above the chips and `chips` after them.
+ * `{schema, blank, Fields}` for the sheet. `header` goes above the chips and `chips` after Filters.
  */
 const SearchResults = ({
   view,
@@ -76,6 +76,7 @@ const SearchResults = ({
           selected={narrowing.length > 0}
           onPress={sheet.open}
         />
+        {chips}
         <MenuChip
           title="Distance"
           options={RADII}
@@ -88,7 +89,6 @@ const SearchResults = ({
           value={search.sort}
           onChange={(sort) => change({ sort })}
         />
-        {chips}
       </ChipBar>
     </>
   );

@@ -24,6 +24,7 @@ const ACTIVITY = [
   { icon: 'home-city-outline', title: 'My listings', route: 'MyListings' },
   { icon: 'sofa-outline', title: 'My items', route: 'MyItems' },
   { icon: 'heart-outline', title: 'Saved listings', route: 'Saved' },
+  { icon: 'bell-outline', title: 'Saved searches', route: 'MySearches' },
   { icon: 'account-alert-outline', title: 'My fraud reports', route: 'MyFraudReports' },
 ];
 

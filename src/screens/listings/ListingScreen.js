@@ -1,3 +1,4 @@
+import { hasRentRange } from '../../../rules/fairRent';
 import { areaKeyOf } from '../../../rules/geo';
 import { dateInIndia } from '../../../rules/time';
 import Button from '../../components/common/Button';
@@ -7,6 +8,7 @@ import Section from '../../components/common/Section';
 import Text from '../../components/common/Text';
 import { AMENITY_ICONS } from '../../components/listings/amenities';
 import { factsOf } from '../../components/listings/facts';
+import FairRent from '../../components/listings/FairRent';
 import HabitMatch from '../../components/listings/HabitMatch';
 import { listingView } from '../../components/listings/listingView';
 import MoveInCosts from '../../components/listings/MoveInCosts';
@@ -64,6 +66,11 @@ const ListingScreen = ({
         <Section title="What it costs" gap={8}>
           <MoveInCosts listing={listing} />
         </Section>
+        {hasRentRange(listing) && (
+          <Section title="Rents nearby" gap={8}>
+            <FairRent listing={listing} />
+          </Section>
+        )}
         <AreaSafetyCard areaKey={areaKeyOf(listing)} areaName={listing.areaName} />
         <Button
           title="Draft an agreement"
