@@ -1,4 +1,5 @@
 // Why a person must see a listing or an item first. A finding is `{code, reason}` with its evidence.
+import { isFarBelow } from '../fairRent.js';
 import { scamSignalsIn } from '../scams/index.js';
 import { bookingAdvanceIn, brokerageIn } from './charges.js';
 import { exclusionIn } from './exclusion.js';
@@ -38,7 +39,7 @@ export const findingsInWords = (noun, text) => {
  */
 export const findingsOn = (noun, record, { copies, range, confirmed }) => [
   ...findingIf(copies.length > 0, 'reused_photo', { copies }),
-  ...findingIf(range && record.rent * 2 < range.median, 'low_rent', { rent: record.rent, range }),
+  ...findingIf(range && isFarBelow(record.rent, range), 'low_rent', { rent: record.rent, range }),
   ...findingIf(confirmed.phones[0] ?? confirmed.upiIds[0], 'confirmed_identifier', confirmed),
   ...findingsInWords(noun, wordsOf(record)),
 ];
