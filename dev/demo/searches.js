@@ -1,8 +1,8 @@
 import { areaLabel } from '../../rules/areas.js';
 import { ASK_AFTER_DAYS } from '../../rules/availability.js';
-import { listingQuery } from '../../rules/listings.js';
 import { savedSearchInput } from '../../rules/searches.js';
 import { DAY } from '../../rules/time.js';
+import { sql } from '../../server/src/core/sql.js';
 import { createRandom } from '../random.js';
 import { inventHome } from './homes.js';
 import { postHome } from './listings.js';
@@ -31,10 +31,11 @@ export const loadSearches = async (stage) => {
   await availability.checkAll();
 
   for (const name of SHORTLIST) {
-    const { geohash } = area(name, 'Pune');
-    const query = listingQuery.parse({ geohash, radiusKm: 1, kind: 'rental', type: '2BHK' });
-    const { items } = await listings.search(seeker, query);
-    await saved.save(seeker, items.at(-1).id);
+    const { id } = await db.row(sql`
+      select id from listings
+      where is_shown and type = '2BHK' and area_name = ${areaLabel(area(name, 'Pune'))}
+      order by created_at limit 1`);
+    await saved.save(seeker, id);
   }
 
   for (const [name, filters] of Object.entries(SEARCHES)) {
