@@ -49,7 +49,7 @@ export const boxAround = ({ lat, lon }, radiusKm) => {
 const CELL = 180 / 2 ** 12;
 const cellEdgeBelow = (degrees) => Math.floor(degrees / CELL) * CELL;
 
-/** The 5-character geohash cells, about 5 km wide, that a circle touches. */
+/** The 5-character geohash cells, about 5 km wide, that a circle touches, the nearest first. */
 export const cellsTouching = (centre, radiusKm) => {
   const box = boxAround(centre, radiusKm);
   const kmPerLon = kmPerDegreeOfLongitude(centre.lat);
@@ -58,11 +58,13 @@ export const cellsTouching = (centre, radiusKm) => {
     for (let west = cellEdgeBelow(box.west); west <= box.east; west += CELL) {
       const up = (clamp(centre.lat, south, south + CELL) - centre.lat) * KM_PER_DEGREE;
       const across = (clamp(centre.lon, west, west + CELL) - centre.lon) * kmPerLon;
-      if (up ** 2 + across ** 2 > (radiusKm * SLACK) ** 2) continue;
-      cells.push(ngeohash.encode(south + CELL / 2, west + CELL / 2, 5));
+      const km = Math.sqrt(up ** 2 + across ** 2);
+      if (km <= radiusKm * SLACK) cells.push({ south, west, km });
     }
   }
-  return cells;
+  return cells
+    .sort((a, b) => a.km - b.km)
+    .map(({ south, west }) => ngeohash.encode(south + CELL / 2, west + CELL / 2, 5));
 };
 
 export const isInIndia = ({ lat, lon }) =>

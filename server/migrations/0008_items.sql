@@ -1,4 +1,7 @@
-create extension if not exists btree_gin;
+-- Each word marked with each cell, so that an index of them finds only what is nearby.
+create function words_in_cells(words text[], cells text[]) returns text[]
+language sql immutable parallel safe
+return array(select cell || word from unnest(cells) cell, unnest(words) word);
 
 -- One bit for each common good that is named among an item's words, where the seventh is "#7".
 create function goods_in(words text[]) returns bigint
@@ -42,12 +45,12 @@ create table items (
 );
 create index on items (owner_id, created_at, id);
 
-create index items_newest on items (cell, created_at, id)
-  include (goods, category, condition, price, lat, lon, owner_id)
-  where is_shown;
-create index items_by_price on items (cell, price, id)
-  include (goods, created_at, category, condition, lat, lon, owner_id)
-  where is_shown;
-create index items_by_word on items using gin (cell, words) with (fastupdate = off) where is_shown;
+create index items_newest on items (cell, created_at, id, price, lat, lon, category, condition)
+  include (goods, owner_id) where is_shown;
+create index items_by_price on items (cell, price, id, lat, lon, category, condition)
+  include (goods, created_at, owner_id) where is_shown;
+create index items_by_word on items using gin (words_in_cells(words, array[cell]))
+  with (fastupdate = off) where is_shown;
+create index items_by_word_anywhere on items using gin (words) with (fastupdate = off) where is_shown;
 create index items_newest_anywhere on items (created_at, id) where is_shown;
 create index items_by_price_anywhere on items (price, id) where is_shown;

@@ -55,16 +55,18 @@ const ascendingBy = (field) => (a, b) =>
 
 const RANGES = [
   ['none', { rentMax: 900 }, [0, 0]],
-  ['a few', { rentMin: 20_000, rentMax: 25_000 }, [31, 99]],
+  ['a few', { rentMin: 20_000, rentMax: 21_000, limit: 7 }, [8, 39]],
+  ['two pages', { rentMin: 20_000, rentMax: 25_000 }, [41, 60]],
   ['many', { rentMin: 12_000, rentMax: 38_000 }, [101, 399]],
   ['many of one type', { rentMin: 11_000, type: '2BHK' }, [101, 399]],
+  ['many in a wide circle', { rentMin: 11_000, radiusKm: 12, limit: 20 }, [301, 399]],
 ];
 
 for (const [amount, filters, [fewest, most]] of RANGES) {
   test(`a rent range that holds ${amount} gives each home once, in every order`, async () => {
-    const { rentMin = 0, rentMax = Infinity, type } = filters;
+    const { rentMin = 0, rentMax = Infinity, type, radiusKm = 3 } = filters;
     const matches = homes
-      .filter((home) => distanceKm(centreOf(geohash), home) <= 3)
+      .filter((home) => distanceKm(centreOf(geohash), home) <= radiusKm)
       .filter((home) => home.rent >= rentMin && home.rent <= rentMax)
       .filter((home) => !type || home.type === type);
     assert.ok(matches.length >= fewest && matches.length <= most, `${matches.length} match`);

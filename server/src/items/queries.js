@@ -20,8 +20,13 @@ export const hasWordsUnindexed = (words) =>
 export const hasWords = (words) =>
   allOf(...words.map((anyOf) => sql`r.words && (select ${anyOf}::text[])`));
 
-export const isAmongAllWithWords = (words) =>
-  sql`r.id = any(array(select id from items r where is_shown and ${hasWords(words)}))`;
+export const hasWordsInCells = (words, cells) =>
+  allOf(
+    ...words.map(
+      (anyOf) =>
+        sql`words_in_cells(r.words, array[r.cell]) && (select words_in_cells(${anyOf}, ${cells}))`,
+    ),
+  );
 
 /** The share of the country's newest items that have the words. */
 export const shareWithWords = async (db, words) => {

@@ -1,3 +1,4 @@
+import { cellsTouching, centreOf } from '../../../rules/geo.js';
 import { DEFAULT_RADIUS_KM } from '../../../rules/publishing.js';
 import { createSearch } from '../publishing/search.js';
 import { createPublishing } from '../publishing/service.js';
@@ -8,7 +9,7 @@ import { goodsAmong, soughtWords } from './words.js';
 // Words in more than this share of items fill a page sooner by going through the items in order
 // than by fetching every match from the index of words. The wider the search, the more matches.
 const commonShareFor = ({ geohash, radiusKm }) =>
-  geohash ? (0.15 * DEFAULT_RADIUS_KM) / Math.max(radiusKm, DEFAULT_RADIUS_KM) : 0.005;
+  geohash ? (0.35 * DEFAULT_RADIUS_KM) / Math.max(radiusKm, DEFAULT_RADIUS_KM) : 0.005;
 
 export const createItems = (parts) => {
   const search = createSearch(parts, itemKind);
@@ -27,8 +28,10 @@ export const createItems = (parts) => {
       if ((await queries.shareWithWords(parts.db, words)) > commonShareFor(query)) {
         return search.run(viewer, [...conditions, queries.hasWordsUnindexed(words)], query);
       }
-      const byIndex = query.geohash ? queries.hasWords : queries.isAmongAllWithWords;
-      return search.run(viewer, [...conditions, byIndex(words)], { ...query, q });
+      const indexed = query.geohash
+        ? queries.hasWordsInCells(words, cellsTouching(centreOf(query.geohash), query.radiusKm))
+        : queries.hasWords(words);
+      return search.run(viewer, [...conditions, indexed], { ...query, byWords: true });
     },
   };
 };

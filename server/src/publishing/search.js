@@ -11,9 +11,14 @@ import { searchStatement } from './searchStatement.js';
 const timeCursor = z.compile(z.tuple([cursorTime, id, cursorTime]));
 const priceCursor = z.compile(z.tuple([z.int32(), id, cursorTime]));
 
-const areaOf = ({ geohash, radiusKm }) => {
+// Up to this many cells, reading a whole page from each costs less than finding where to stop.
+const FEW_CELLS = 9;
+
+const areaOf = ({ geohash, radiusKm, byWords }) => {
   const centre = centreOf(geohash);
-  return Object.assign(circleAround(centre, radiusKm), { cells: cellsTouching(centre, radiusKm) });
+  const area = circleAround(centre, radiusKm);
+  if (!byWords) area.cells = cellsTouching(centre, radiusKm);
+  return area;
 };
 
 /** Nearby search over a table of published records. */
@@ -21,25 +26,30 @@ export const createSearch = ({ db, clock }, kind) => {
   const statementFor = composedOnce((...parts) => searchStatement(kind, ...parts));
   const [lowest, highest] = [`${kind.priceField}Min`, `${kind.priceField}Max`];
 
-  /** `conditions` filter records `r`. `sort` is `newest`, or the price's name with `_asc` or `_desc`. */
+  /**
+   * `conditions` filter records `r`. `sort` is `newest`, or the price's name with `_asc` or `_desc`.
+   * `byWords` says that a condition finds the records in an index of words, which knows no order.
+   */
   const plan = (viewer, conditions, query) => {
-    const { sort, cursor, limit } = query;
+    const { sort, cursor, limit, byWords } = query;
     const byPrice = sort !== 'newest';
     const [afterKey, afterId, startedAt = clock.now()] =
       readCursor(cursor, byPrice ? priceCursor : timeCursor) ?? [];
 
-    const shape = {
-      sort,
-      // Part of the text, so that PostgreSQL can keep one plan for the statement.
-      most: (limit > PAGE_SIZE ? MAX_PAGE_SIZE : PAGE_SIZE) + 1,
-      hasPriceRange: (query[lowest] ?? query[highest]) != null && !query.q,
-    };
     const given = Object.assign(
       query.geohash ? areaOf(query) : {},
       { viewerId: viewer.id, limit },
       afterId && { afterKey, afterId },
       afterId && byPrice && { pricedAt: startedAt },
     );
+    const shape = {
+      sort,
+      // Part of the text, so that PostgreSQL can keep one plan for the statement.
+      most: (limit > PAGE_SIZE ? MAX_PAGE_SIZE : PAGE_SIZE) + 1,
+      hasPriceRange: (query[lowest] ?? query[highest]) != null,
+      isWide: given.cells?.length > FEW_CELLS,
+      byWords,
+    };
     return { statement: statementFor(shape, allOf(...conditions), given), startedAt };
   };
 
@@ -49,8 +59,7 @@ export const createSearch = ({ db, clock }, kind) => {
     /** A page, as the JSON text that is sent. Reading it only to write it again would cost most. */
     run: async (viewer, conditions, query) => {
       const { statement, startedAt } = plan(viewer, conditions, query);
-      // Words have an index of their own, which knows no order.
-      const page = await (query.q ? db : db.inIndexOrder).row(statement);
+      const page = await (query.byWords ? db : db.inIndexOrder).row(statement);
       const nextCursor = page.hasMore ? toCursor([page.lastKey, page.lastId, startedAt]) : null;
       return `{"items":[${page.records}],"nextCursor":${JSON.stringify(nextCursor)}}`;
     },

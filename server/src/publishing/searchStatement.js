@@ -1,10 +1,19 @@
 import { timestamp } from '../../../rules/fields.js';
-import { allOf, column, join, raw, sql } from '../core/sql.js';
+import { allOf, column, empty, join, raw, sql } from '../core/sql.js';
 import { within } from './circle.js';
 import { shownTo } from './queries.js';
 
 // Fewer matches than this are quicker to sort than to come upon by going through the newest.
-const FEW = raw('100');
+const FEW = { nearby: 40, anywhere: 200 };
+
+// How a later key compares with an earlier, the direction, and a key that none comes after.
+const ORDERS = {
+  newest: ['<', 'desc', `'-infinity'`],
+  asc: ['>', 'asc', String(2 ** 31 - 1)],
+  desc: ['<', 'desc', '0'],
+};
+
+const inline = (number) => raw(String(number));
 
 const replyColumn = ([field, schema]) => {
   const value =
@@ -20,26 +29,42 @@ const replyColumn = ([field, schema]) => {
  * the page's records as JSON, with the fields of the kind's `publicReply` and no others.
  */
 export const searchStatement = (kind, shape, filter, given) => {
-  const { sort, most, hasPriceRange } = shape;
+  const { sort, most, hasPriceRange, isWide, byWords } = shape;
   const { viewerId, limit, cells, afterKey, afterId, pricedAt } = given;
   const { owner, ...stored } = kind.publicReply.shape;
   const table = raw(kind.table);
   const price = raw(`r.${kind.priceField}`);
   const key = sort === 'newest' ? raw('r.created_at') : price;
-  const [beyond, direction] = (sort.endsWith('_asc') ? ['>', 'asc'] : ['<', 'desc']).map(raw);
+  const [beyond, direction, furthest] = ORDERS[sort.split('_').at(-1)].map(raw);
 
-  const wanted = allOf(shownTo({ id: viewerId }), filter, cells && within(given));
+  const inSight = allOf(shownTo({ id: viewerId }), given.lat && within(given));
+  // `offset 0` hides the order, which would draw the planner away from an index of words.
+  const filtered = sql`
+    select * from ${table} r where r.is_shown and ${filter} ${byWords ? sql`offset 0` : empty}`;
   const pastCursor = (value) =>
     afterId && sql`(${value}, r.id) ${beyond} (${afterKey}, ${afterId})`;
-  const top = sql`order by sort_key ${direction}, id ${direction} limit ${raw(String(most))}`;
+  const first = (count) =>
+    sql`order by sort_key ${direction}, id ${direction} limit ${inline(count)}`;
 
-  const ofEachCell = (first, ...more) => {
+  const ofEachCell = (ending, ...more) => {
     const hits = sql`
-      select r.id, ${key} as sort_key from ${table} r
-      where ${allOf(cells && sql`r.cell = nearby.cell`, wanted, ...more)} ${first}`;
+      select r.id, ${key} as sort_key from (${filtered}) r
+      where ${allOf(cells && sql`r.cell = nearby.cell`, inSight, ...more)} ${ending}`;
     return cells
       ? sql`select hit.* from unnest(${cells}::text[]) nearby(cell), lateral (${hits}) hit`
       : sql`select hit.* from (${hits}) hit`;
+  };
+
+  // The nearest cells give a sample that would fill the page, so nothing beyond its end is read.
+  const [fromEach, inAll] = isWide ? [4, most + 11] : [most, most];
+  const beforeCutOff = (...more) => sql`
+    not ${key} ${beyond} coalesce((
+      select sort_key from (${ofEachCell(first(fromEach), ...more)} limit ${inline(inAll)}) sample
+      ${first(1)} offset ${inline(most - 1)}), ${furthest})`;
+
+  const topOfEachCell = (unchanged) => {
+    const more = [pastCursor(key), unchanged];
+    return ofEachCell(first(most), ...more, cells && beforeCutOff(...more));
   };
 
   // A record repriced since the first page keeps its old place, so none repeats or is skipped.
@@ -47,22 +72,23 @@ export const searchStatement = (kind, shape, filter, given) => {
     with changed as (
       select distinct on (record_id) record_id, old_price from price_changes
       where changed_at > ${pricedAt} order by record_id, changed_at)
-    ${ofEachCell(top, pastCursor(key), sql`r.id not in (select record_id from changed)`)}
+    ${topOfEachCell(sql`r.id not in (select record_id from changed)`)}
     union all
     select r.id, old_price from changed join ${table} r on r.id = record_id
-    where ${wanted} and ${pastCursor(raw('old_price'))}`;
+    where ${allOf(filter, inSight, pastCursor(raw('old_price')))}`;
 
   // The index by price tells at once whether a range holds few records, and then has them all.
+  const few = inline(cells ? FEW.nearby : FEW.anywhere);
   const fewOrNewest = () => sql`
-    with in_range as (${ofEachCell(sql`order by ${price}, r.id`)} limit ${FEW})
+    with in_range as (${ofEachCell(sql`order by ${price}, r.id`)} limit ${few})
     select * from in_range r
-    where ${allOf(sql`(select count(*) from in_range) < ${FEW}`, pastCursor(raw('sort_key')))}
+    where ${allOf(sql`(select count(*) from in_range) < ${few}`, pastCursor(raw('sort_key')))}
     union all
-    ${ofEachCell(top, pastCursor(key))} where (select count(*) from in_range) = ${FEW}`;
+    ${topOfEachCell()} where (select count(*) from in_range) = ${few}`;
 
   const candidates = () => {
     if (pricedAt) return keepingOldPrices();
-    return sort === 'newest' && hasPriceRange ? fewOrNewest() : ofEachCell(top, pastCursor(key));
+    return sort === 'newest' && hasPriceRange && !byWords ? fewOrNewest() : topOfEachCell();
   };
 
   const record = sql`
@@ -77,5 +103,5 @@ export const searchStatement = (kind, shape, filter, given) => {
       count(*) > ${limit} as has_more
     from (
       select *, row_number() over () as place
-      from (select * from (${candidates()}) candidate ${top}) merged) page`;
+      from (select * from (${candidates()}) candidate ${first(most)}) merged) page`;
 };
