@@ -1,6 +1,4 @@
-import Page from '../components/common/Page';
-import QueryView from '../components/common/QueryView';
-import Scroller from '../components/common/Scroller';
+import WaitingPage from '../components/common/WaitingPage';
 import { useProfileQuery } from '../hooks/accounts';
 import NewProfileScreen from '../screens/accounts/NewProfileScreen';
 import SignInScreen from '../screens/accounts/SignInScreen';
@@ -12,15 +10,7 @@ import RootNavigator from './RootNavigator';
 const SignedIn = () => {
   const query = useProfileQuery();
   const me = query.data;
-  if (!me) {
-    return (
-      <Page>
-        <Scroller>
-          <QueryView query={query} />
-        </Scroller>
-      </Page>
-    );
-  }
+  if (!me) return <WaitingPage query={query} />;
   if (me.isSuspended) return <WithDeletion screen={SuspendedScreen} />;
   return me.acceptedTerms ? <RootNavigator /> : <WithDeletion screen={NewProfileScreen} />;
 };

@@ -1,11 +1,12 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { createURL } from 'expo-linking';
+import { PATHS } from '../../rules/links';
 import { useParts } from '../context/parts';
 import { useChatSync } from '../hooks/chatSync';
 import { useLiveConnection } from '../hooks/live';
 import { colors } from '../theme';
-import { SCREENS } from './screens';
+import LaterScreen, { useLaterScreens } from './LaterScreen';
 import Tabs, { TABS } from './Tabs';
 
 const { Navigator, Screen } = createNativeStackNavigator();
@@ -16,13 +17,20 @@ const THEME = {
 };
 const TITLE = { formatter: () => 'Pakka' };
 
+const ABOVE_TABS = Object.entries(PATHS).map(([name, path]) => ({
+  name,
+  path,
+  component: LaterScreen,
+}));
+
 const pathsOf = (screens) => Object.fromEntries(screens.map(({ name, path }) => [name, path]));
 
 const RootNavigator = () => {
   const { apiUrl, staffScreens } = useParts();
-  const screens = [...SCREENS, ...staffScreens];
+  const screens = [...ABOVE_TABS, ...staffScreens];
   useLiveConnection();
   useChatSync();
+  useLaterScreens();
 
   const linking = {
     prefixes: [createURL('/'), apiUrl],

@@ -1,19 +1,16 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import MeScreen from '../screens/accounts/MeScreen';
-import ChatsScreen from '../screens/chat/ChatsScreen';
 import HomeScreen from '../screens/home/HomeScreen';
-import PostScreen from '../screens/home/PostScreen';
-import SearchScreen from '../screens/home/SearchScreen';
+import LaterScreen from './LaterScreen';
 import TabBar from './TabBar';
 
 const { Navigator, Screen } = createBottomTabNavigator();
 
 export const TABS = [
   { name: 'Home', component: HomeScreen, path: '', icon: 'home-variant' },
-  { name: 'Search', component: SearchScreen, path: 'search', icon: 'home-search' },
-  { name: 'Post', title: 'Sell/Post', component: PostScreen, path: 'sell', icon: 'plus-circle' },
-  { name: 'Chats', component: ChatsScreen, path: 'chats', icon: 'message-text' },
-  { name: 'Profile', component: MeScreen, path: 'profile', icon: 'account-circle' },
+  { name: 'Search', path: 'search', icon: 'home-search' },
+  { name: 'Post', title: 'Sell/Post', path: 'sell', icon: 'plus-circle' },
+  { name: 'Chats', path: 'chats', icon: 'message-text' },
+  { name: 'Profile', path: 'profile', icon: 'account-circle' },
 ];
 
 const Tabs = () => (
@@ -22,7 +19,7 @@ const Tabs = () => (
     screenOptions={{ headerShown: false }}
     tabBar={(props) => <TabBar tabs={TABS} {...props} />}
   >
-    {TABS.map(({ name, component }) => (
+    {TABS.map(({ name, component = LaterScreen }) => (
       <Screen key={name} name={name} component={component} />
     ))}
   </Navigator>

@@ -1,5 +1,0 @@
-import RentEstimatorScreen from './RentEstimatorScreen';
-
-export const estimateScreens = [
-  { name: 'RentEstimator', component: RentEstimatorScreen, path: 'rent-estimator' },
-];

@@ -1,3 +1,0 @@
-import KycScreen from './KycScreen';
-
-export const kycScreens = [{ name: 'Kyc', component: KycScreen, path: 'verification' }];

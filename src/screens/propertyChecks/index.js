@@ -1,5 +1,0 @@
-import PropertyCheckScreen from './PropertyCheckScreen';
-
-export const propertyCheckScreens = [
-  { name: 'PropertyCheck', component: PropertyCheckScreen, path: 'listing/:id/verify' },
-];
