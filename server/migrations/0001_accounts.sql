@@ -15,17 +15,23 @@ create table users (
   kyc_reject_reason text,
   badge jsonb check (badge ->> 'level' in ('id', 'landlord')),
   suspended_at timestamptz,
+  suspension_reason text,
   created_at timestamptz not null,
+  -- A deleted account keeps its row, without a profile, until the purge. Its number is free at once.
+  deleted_at timestamptz,
+  former_phone text,
+  check (deleted_at is null or (phone is null and first_name is null)),
   check ((badge is not null) = (kyc_status = 'approved')),
   check (terms_accepted_at is null or (name is not null and city is not null))
 );
+create index on users (deleted_at) where deleted_at is not null;
 
 -- All that one user ever learns of another.
 create function public_person(person users) returns json
 language sql stable
 return json_build_object(
   'id', person.id,
-  'firstName', person.first_name,
+  'firstName', coalesce(person.first_name, 'Deleted user'),
   'avatarUrl', person.avatar_url,
   'badge', person.badge,
   'joinedMonth', to_char(person.created_at at time zone interval '+05:30', 'YYYY-MM')

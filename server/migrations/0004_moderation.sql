@@ -52,5 +52,3 @@ create index on audit_log (created_at, id);
 create index on audit_log (action, created_at, id);
 create index on audit_log (subject_id, created_at, id);
 create index on audit_log (actor_id);
-
-alter table users add column suspension_reason text;

@@ -33,6 +33,14 @@ create table listings (
   reject_reason text,
   -- Why the next review must be a person's, whatever the AI says.
   hold_reason text,
+  -- What the vetting rules found in the version that was last sent to a moderator.
+  findings jsonb,
+  property_verified_on date,
+  -- A saved search is told only of listings that first went live after it was saved.
+  first_live_at timestamptz,
+  -- When it last went live, or its owner last said that it is free. Null counts from its creation.
+  confirmed_free_at timestamptz,
+  availability_asked_at timestamptz,
   deleted_at timestamptz,
   owner_suspended boolean not null default false,
   is_shown boolean generated always as (status = 'active' and not owner_suspended) stored,
@@ -40,6 +48,8 @@ create table listings (
   check (status <> 'active' or approved_version is not distinct from version)
 );
 create index on listings (owner_id, created_at, id);
+create trigger show_pictures after update on listings for each row
+  when (old.is_shown <> new.is_shown) execute function show_pictures_with_record();
 
 -- A search reads the top of each nearby cell from these alone, and only then the table. Filters
 -- are keys and not merely included, as a row is then passed over inside the index, which is quicker.

@@ -33,6 +33,8 @@ create table messages (
   client_id uuid not null,
   text text,
   image_url text,
+  -- What the UPI QR codes in its photo would pay, as [{upiId, amount}].
+  payments jsonb,
   sent_at timestamptz not null,
   primary key (thread_id, seq),
   unique (sender_id, thread_id, client_id)

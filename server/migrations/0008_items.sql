@@ -38,12 +38,15 @@ create table items (
   description text not null,
   reject_reason text,
   hold_reason text,
+  findings jsonb,
   deleted_at timestamptz,
   owner_suspended boolean not null default false,
   is_shown boolean generated always as (status = 'active' and not owner_suspended) stored,
   check (status <> 'active' or approved_version is not distinct from version)
 );
 create index on items (owner_id, created_at, id);
+create trigger show_pictures after update on items for each row
+  when (old.is_shown <> new.is_shown) execute function show_pictures_with_record();
 
 create index items_newest on items (cell, created_at, id, price, lat, lon, category, condition)
   include (goods, owner_id) where is_shown;

@@ -17,6 +17,8 @@ create table safety_reports (
 );
 create index on safety_reports (area_key, created_at, id) where is_shown;
 create index on safety_reports (author_id, area_key, created_at);
+create trigger show_pictures after update on safety_reports for each row
+  when (old.is_shown <> new.is_shown) execute function show_pictures_with_record();
 
 create table area_scores (
   area_key text collate "C" primary key,

@@ -16,6 +16,8 @@ create table posts (
 );
 create index on posts (area_key, created_at, id) include (author_id) where is_shown;
 create index on posts (author_id);
+create trigger show_pictures after update on posts for each row
+  when (old.is_shown <> new.is_shown) execute function show_pictures_with_record();
 
 -- Each shown post once for each of its tags: an index on an array cannot give them newest first.
 create table tagged_posts (

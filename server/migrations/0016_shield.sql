@@ -1,6 +1,3 @@
--- What the UPI QR codes in a message's photo would pay, as [{upiId, amount}].
-alter table messages add column payments jsonb;
-
 -- Who has been told that someone they chatted with is in the fraud register.
 create table shield_notices (
   about_user_id uuid not null references users on delete cascade,

@@ -1,6 +1,3 @@
--- Null for a private upload, and for a picture too plain to be told from another.
-alter table media add column fingerprint bytea;
-
 -- Each picture, as it was first sent in with a listing or an item. The row outlives the file, so
 -- that a photo saved from an old listing is still known.
 create table first_photos (
@@ -20,7 +17,3 @@ create table first_photo_keys (
   primary key (key, photo_id)
 );
 create index on first_photo_keys (photo_id);
-
--- What the rules found in the version that was last sent to a moderator.
-alter table listings add column findings jsonb;
-alter table items add column findings jsonb;

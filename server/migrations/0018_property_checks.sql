@@ -16,8 +16,6 @@ create index on property_checks (owner_id);
 create unique index one_standing_check on property_checks (listing_id)
   where status in ('pending', 'approved');
 
-alter table listings add column property_verified_on date;
-
 -- However few listings have the badge, a search for them reads no others.
 create index listings_verified_newest
   on listings (cell, created_at, id, rent, lat, lon, kind, type, furnishing)

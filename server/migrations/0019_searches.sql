@@ -1,6 +1,3 @@
--- A search is told only of listings that first went live after it was saved.
-alter table listings add column first_live_at timestamptz;
-
 create table saved_searches (
   id uuid primary key default gen_random_uuid(),
   user_id uuid not null references users on delete cascade,

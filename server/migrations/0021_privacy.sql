@@ -1,20 +1,3 @@
--- A deleted account keeps its row, without a profile, until the purge. Its number is free at once.
-alter table users
-  add column deleted_at timestamptz,
-  add column former_phone text,
-  add check (deleted_at is null or (phone is null and first_name is null));
-create index on users (deleted_at) where deleted_at is not null;
-
-create or replace function public_person(person users) returns json
-language sql stable
-return json_build_object(
-  'id', person.id,
-  'firstName', coalesce(person.first_name, 'Deleted user'),
-  'avatarUrl', person.avatar_url,
-  'badge', person.badge,
-  'joinedMonth', to_char(person.created_at at time zone interval '+05:30', 'YYYY-MM')
-);
-
 -- What deleting and returning must not clear, under a keyed hash of the number.
 
 create table suspended_numbers (

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, afterEach, test } from 'node:test';
 import { idsIn, ok, refused, statusesOf } from '../support/client.js';
+import { postItem } from '../support/items.js';
 import { listingBody, postListing } from '../support/listings.js';
 import { startTestServer } from '../support/testServer.js';
 
@@ -204,3 +205,38 @@ test('a listing taken down after a report returns only through a person', async 
   await ok(lata.patch(`/listings/${listing.id}`, { rent: 24000 }));
   assert.equal(await settledStatus(listing), 'pending_moderation');
 });
+
+const KINDS = {
+  listing: { post: postListing, away: 'pause', back: 'resume' },
+  item: { post: postItem, away: 'sold', back: 'relist' },
+};
+
+for (const [noun, { post, away, back }] of Object.entries(KINDS)) {
+  test(`${noun}: "${away}" and "${back}" do not undo a take-down`, async () => {
+    const owner = await server.landlord('Om Deshmukh');
+    const { id } = await post(server, owner);
+    await ok(sam.post('/flags', { targetType: noun, targetId: id, reason: 'A scam' }));
+    await ok(server.decide(id, 'reject', { note: 'It asks for money up front.' }));
+
+    await ok(owner.patch(`/${noun}s/${id}`, {}));
+    for (const action of [away, back]) await ok(owner.post(`/${noun}s/${id}/${action}`));
+    await server.jobsDone();
+    await refused(sam.get(`/${noun}s/${id}`), 404);
+    assert.equal((await server.openCaseOn(id)).kind, noun);
+  });
+
+  test(`${noun}: its photos are public only while it is shown`, async () => {
+    const owner = await server.landlord('Om Deshmukh');
+    const { id, photos } = await post(server, owner);
+    await ok(owner.post(`/${noun}s/${id}/${away}`));
+    await refused(sam.get(photos[0]), 404);
+    await ok(owner.get(photos[0]));
+
+    await ok(owner.post(`/${noun}s/${id}/${back}`));
+    await ok(server.nobody.get(photos[0]));
+
+    const moderator = await server.moderator();
+    await ok(moderator.post(`/moderation/people/${owner.id}/suspend`, { reason: 'A scam.' }));
+    await refused(sam.get(photos[0]), 404);
+  });
+}

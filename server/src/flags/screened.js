@@ -3,8 +3,6 @@ import { forbidden, found } from '../core/errors.js';
 import { addJob } from '../core/jobs.js';
 import { screenedQueries } from './queries.js';
 
-const audienceOf = ({ isShown }) => (isShown ? 'public' : 'staff');
-
 /**
  * The life of a post, comment or safety report: shown at once, read by the AI right after, hidden
  * for review by a flag, then restored or taken down by a moderator. `kind` gives:
@@ -26,9 +24,7 @@ export const createScreened = ({ db, clock, media, moderation, notifications }, 
 
   const change = async (tx, record, changes) => {
     const changed = await queries.update(tx, record.id, changes);
-    if (changed.isShown === record.isShown) return;
-    await media.setAudience(tx, record.id, audienceOf(changed));
-    await kind.onShownChange?.(tx, changed);
+    if (changed.isShown !== record.isShown) await kind.onShownChange?.(tx, changed);
   };
 
   const changeIfThere = async (tx, id, changes) => {
@@ -128,7 +124,7 @@ export const createScreened = ({ db, clock, media, moderation, notifications }, 
           recordId: record.id,
           ownerId: author.id,
           fields: pictures,
-          audience: audienceOf(record),
+          audience: record.isShown ? 'public' : 'staff',
         });
       }
       await addJob(tx, task, { id: record.id });

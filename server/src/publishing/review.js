@@ -5,7 +5,7 @@ import { tellTopics } from '../core/topics.js';
 
 /** The review that every version passes before it is shown: by the AI, and by a person if in doubt. */
 export const createReview = (parts, kind, queries) => {
-  const { db, clock, media, moderation, notifications, handedIn } = parts;
+  const { db, clock, moderation, notifications, handedIn } = parts;
   const { noun, rejectedStatus } = kind.lifecycle;
   const task = `review_${noun}`;
 
@@ -20,19 +20,18 @@ export const createReview = (parts, kind, queries) => {
       findings: null,
       updatedAt: clock.now(),
     });
-    await media.setAudience(tx, record.id, 'public');
     await tellOwner(tx, live, { title: `Your ${noun} is live`, body: kind.titleOf(live), quiet });
     await tellTopics(handedIn.onLive, tx, { noun, record: live });
   };
 
-  const reject = async (tx, record, changes) => {
-    await queries.update(tx, record.id, {
+  // The approval goes too, or pausing and resuming would bring the same version back.
+  const reject = (tx, record, changes) =>
+    queries.update(tx, record.id, {
       ...changes,
       status: rejectedStatus,
+      approvedVersion: null,
       updatedAt: clock.now(),
     });
-    await media.setAudience(tx, record.id, 'staff');
-  };
 
   const cancel = (tx, { id }) => moderation.withdraw(tx, { kind: noun, targetId: id });
 

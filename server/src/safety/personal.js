@@ -14,7 +14,9 @@ export const personalSafety = {
   })),
 
   hide: statements(({ id }) => [
-    sql`update safety_reports set photo = null where author_id = ${id}`,
+    sql`
+      with bare as (update safety_reports set photo = null where author_id = ${id} returning id)
+      delete from media_uses where record_id in (select id from bare)`,
   ]),
 
   records: ({ id }) => sql`select id from safety_reports where ${isLostWith(id)}`,

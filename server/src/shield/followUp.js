@@ -12,7 +12,7 @@ const CLEARED = 'This account’s phone number was in the fraud register, and ha
 
 /** What follows for an account, and those who chatted with it, as its number enters or leaves. */
 export const createFollowUp = (parts) => {
-  const { db, clock, live, accounts, media, moderation, notifications } = parts;
+  const { db, clock, live, accounts, moderation, notifications } = parts;
   live.on(CHANGED, () => live.io.local.emit(CHANGED));
 
   const sendToReview = async (tx, userId) => {
@@ -23,7 +23,6 @@ export const createFollowUp = (parts) => {
     for (const [kind, table] of Object.entries(TABLES)) {
       const held = await queries.holdRecordsOf(tx, table, hold);
       for (const { id } of held.filter(({ status }) => status === IN_REVIEW)) {
-        await media.setAudience(tx, id, 'staff');
         await open({ kind, targetId: id });
       }
     }
