@@ -1,6 +1,15 @@
 import * as z from 'zod';
 import { personReply } from './accounts.js';
-import { areaKey, fromText, oneOf, paragraph, timestamp, uploads, uuid } from './fields.js';
+import {
+  areaKey,
+  fromText,
+  oneOf,
+  optional,
+  paragraph,
+  timestamp,
+  uploads,
+  uuid,
+} from './fields.js';
 import { VISIBILITIES } from './flags.js';
 import { withAreaName } from './neighbourhood.js';
 import { pageQuery } from './paging.js';
@@ -50,7 +59,7 @@ export const commentInput = z.object({
   text: paragraph({ missing: 'Write a comment first.', max: 1000 }),
 });
 
-export const feedQuery = pageQuery.extend({ areaKey, tag: tag.optional() });
+export const feedQuery = pageQuery.extend({ areaKey: optional(areaKey), tag: tag.optional() });
 
 const writtenReply = z.object({
   id: uuid,

@@ -48,7 +48,9 @@ export const submissionReply = z.object({
   userId: uuid,
   name: z.string(),
   status: oneOf(KYC_STATUSES).exclude(['none']),
-  propertyDocCount: z.number(),
+  idImagePath: z.string(),
+  selfiePath: z.string(),
+  propertyDocPaths: z.array(z.string()),
   reviewerNote: z.string().nullable(),
   submittedAt: timestamp,
   reviewedAt: timestamp.nullable(),
@@ -59,11 +61,4 @@ export const kycReply = z.object({
   rejectReason: z.string().nullable(),
   badge: badgeReply.nullable(),
   latest: submissionReply.nullable(),
-});
-
-/** What a moderator sees of a submission. */
-export const submissionCaseReply = submissionReply.extend({
-  idImagePath: z.string(),
-  selfiePath: z.string(),
-  propertyDocPaths: z.array(z.string()),
 });

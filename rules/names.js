@@ -11,6 +11,9 @@ const TITLE = /^(mr|mrs|ms|miss|dr|prof|adv|shri|sri|smt|md|mohd|श्री|�
 
 /** The one word of a name that others see. A title is passed over unless only a surname follows. */
 export const firstNameOf = (name) => {
-  const words = name.split(/,? /);
+  const words = name
+    .replace(/\.(?=\p{L})/gu, '. ')
+    .split(/[, ]+/)
+    .filter(Boolean);
   return words.length > 2 && TITLE.test(words[0]) ? words[1] : words[0];
 };

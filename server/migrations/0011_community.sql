@@ -15,6 +15,7 @@ create table posts (
   created_at timestamptz not null
 );
 create index on posts (area_key, created_at, id) include (author_id) where is_shown;
+create index on posts (created_at, id) include (author_id) where is_shown;
 create index on posts (author_id);
 create trigger show_pictures after update on posts for each row
   when (old.is_shown <> new.is_shown) execute function show_pictures_with_record();
@@ -29,6 +30,7 @@ create table tagged_posts (
   primary key (id, tag)
 );
 create index on tagged_posts (area_key, tag, created_at, id) include (author_id);
+create index on tagged_posts (tag, created_at, id) include (author_id);
 
 create table comments (
   id uuid primary key default gen_random_uuid(),

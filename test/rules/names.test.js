@@ -24,6 +24,8 @@ test('a name holds no phone number, email or UPI ID', () => {
 test('others see the first name, past any title, and never the surname', () => {
   const names = ['Asha Rao', 'Dr. Asha Rao', 'Lalremi', 'श्रीमती प्रिया शर्मा'];
   assert.deepEqual(names.map(firstNameOf), ['Asha', 'Asha', 'Lalremi', 'प्रिया']);
+  const unspaced = ['R.Sharma', 'Dr.Asha Rao', 'Asha.Rao', 'Asha,Rao', ',Asha'];
+  assert.deepEqual(unspaced.map(firstNameOf), ['R.', 'Asha', 'Asha.', 'Asha', 'Asha']);
   const givenNames = fc.array(fc.constantFrom('Dr.', 'Mr', 'Asha', 'Kumar'), { minLength: 1 });
   forAll(givenNames, (words) => words.includes(firstNameOf(`${words.join(' ')} Rao`)));
 });

@@ -44,6 +44,14 @@ test('a tag filters the feed, however it is typed', async () => {
   assert.deepEqual(await idsIn(feed(bala, { areaKey, tag: '' })), [food.id, water.id]);
 });
 
+test('with no area, the feed is of everywhere', async () => {
+  const first = await writePost(asha, emptyCell(), { tags: ['metro'] });
+  const second = await writePost(bala, emptyCell(), { tags: ['metro'] });
+  assert.deepEqual(await idsIn(feed(esha, { tag: 'metro' })), [second.id, first.id]);
+  const { nextCursor: cursor } = await ok(feed(esha, { limit: 1 }));
+  assert.deepEqual(await idsIn(feed(esha, { limit: 1, cursor })), [first.id]);
+});
+
 test('a post written between two pages causes no repeat and no gap', async () => {
   const cells = neighbourhoodOf(emptyCell());
   const written = [];

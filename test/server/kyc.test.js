@@ -94,3 +94,15 @@ test('only moderators read the files, and each view is logged', async () => {
   );
   assert.deepEqual(views, [{ actorId: moderator.id, action: 'view_document' }]);
 });
+
+test('a submission lists its files, which even a moderator cannot read if they are their own', async () => {
+  const kiran = await server.newModerator('Kiran Rao');
+  const documents = await documentsOf(kiran);
+  const { idImagePath, selfiePath, propertyDocPaths } = await ok(kiran.post('/kyc', documents));
+  assert.deepEqual(
+    [idImagePath, selfiePath, propertyDocPaths],
+    [documents.idImagePath, documents.selfiePath, []],
+  );
+  await ok(moderator.get(idImagePath));
+  await refused(kiran.get(idImagePath), 404);
+});

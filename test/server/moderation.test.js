@@ -175,6 +175,10 @@ test('a moderator whom a fraud report names does not see who sent it', async () 
   const [own] = await queueOf(kiran);
   assert.deepEqual([own.isOwn, own.subjectId, own.subjectName], [true, null, null]);
   await refused(kiran.get(`/moderation/cases/${id}`), 403, 'own_case');
+
+  const dismissal = { decision: 'reject', note: 'No proof.' };
+  await ok(meera.post(`/moderation/cases/${id}/decision`, dismissal));
+  await refused(kiran.get(`/moderation/cases/${id}`), 403, 'own_case');
 });
 
 test('a rejection needs a reason', async () => {

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
-import { SECOND } from '../../rules/time.js';
+import { MINUTE, SECOND } from '../../rules/time.js';
 import { ok, refused } from '../support/client.js';
 import { startTestServer } from '../support/testServer.js';
 
@@ -48,4 +48,18 @@ test('marking all as read spares what came after the list was seen', async () =>
   await refused(nina.post(path, { upTo: 'yesterday' }), 422);
   assert.deepEqual(await ok(nina.post(path, { upTo: newestSeen.createdAt })), { count: 1 });
   assert.deepEqual(await ok(nina.post(path)), { count: 0 });
+});
+
+test('a push is addressed only to the devices that are still signed in', async (t) => {
+  const phone = await server.signUp('Dev Patil');
+  await server.advance(MINUTE);
+  const tablet = await server.signIn(phone.phone);
+  await ok(server.nobody.post('/auth/logout', phone.tokens));
+
+  const notify = t.mock.method(server.push, 'notify');
+  await tell(tablet, 'Hello');
+  await server.jobsDone();
+  const { pushTokens } = await ok(tablet.get('/me'));
+  assert.equal(pushTokens.length, 1);
+  assert.deepEqual(notify.mock.calls[0].arguments[1].tokens, pushTokens);
 });

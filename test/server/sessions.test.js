@@ -59,3 +59,15 @@ test('signing out acts at once on every node, and leaves other devices alone', a
   assert.equal((await ok(tablet.get('/me'))).pushTokens.length, 1);
   assert.ok(tabletSocket.connected);
 });
+
+test('a socket is not let in by a token that was signed out while it was being read', async (t) => {
+  const { tokens } = await server.signUp('Dev Patil');
+  const { row } = server.db;
+  const readThenSignOut = async (query) => {
+    const caller = await row(query);
+    await ok(server.nobody.post('/auth/logout', tokens));
+    return caller;
+  };
+  t.mock.method(server.db, 'row', readThenSignOut, { times: 1 });
+  await assert.rejects(server.connect(tokens.accessToken), { message: 'Sign in to continue.' });
+});

@@ -1,4 +1,5 @@
 import { assignments, sql, values } from '../core/sql.js';
+import { pushTokensOf } from '../sessions/queries.js';
 
 export const saveCode = (db, code) =>
   db.rows(sql`
@@ -56,8 +57,6 @@ export const findProfile = (db, id) =>
   db.row(sql`
     select u.*, u.terms_accepted_at is not null as accepted_terms,
       u.suspended_at is not null as is_suspended,
-      array(
-        select distinct push_token from sessions where user_id = u.id and push_token is not null
-      ) as push_tokens,
+      ${pushTokensOf(sql`u.id`)} as push_tokens,
       array(select blocked_id from blocks where blocker_id = u.id) as blocked
     from users u where u.id = ${id}`);

@@ -1,6 +1,6 @@
 import { newProfileInput } from '../../../rules/accounts.js';
 import { firstNameOf } from '../../../rules/names.js';
-import { conflict, signedOut, validated } from '../core/errors.js';
+import { conflict, signedOut, suspended, validated } from '../core/errors.js';
 import { keyedHash } from '../core/secrets.js';
 import { tellTopics } from '../core/topics.js';
 import { createCodes } from './codes.js';
@@ -44,9 +44,18 @@ export const createAccounts = (parts) => {
     sweepCodes: codes.sweep,
     update,
     find: queries.findUser,
-    /** Also serialises whatever counts one person's records, such as a quota. */
     lock: queries.lockUser,
     lockUndeleted,
+
+    /**
+     * Begins a change that a person makes. Their changes then take turns, as a quota needs, and none
+     * that was on its way slips in after a suspension or a deletion.
+     */
+    lockActive: async (tx, id) => {
+      const user = await lockUndeleted(tx, id);
+      if (user.suspendedAt) throw suspended();
+      return user;
+    },
 
     /** Blanks the profile and frees the number. The row stays until it is removed. */
     close: queries.closeUser,

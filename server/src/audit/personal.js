@@ -2,12 +2,12 @@ import { lists, statements } from '../core/personal.js';
 import { sql } from '../core/sql.js';
 
 export const personalAudit = {
-  // Who decided, and their private note, are the moderator's. A report on a chat that came to
-  // nothing is left out, since only the other member can have sent it.
+  // Who decided, and their private note, are the moderator's. Reports on chats are left out, since
+  // only the other member can have sent one.
   export: lists(({ id }) => ({
     moderatorActions: sql`
       select action, target_type, target_id, created_at from audit_log
-      where subject_id = ${id} and not (action = 'approve' and target_type = 'thread')
+      where subject_id = ${id} and target_type <> 'thread'
       order by created_at`,
   })),
 

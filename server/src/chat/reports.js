@@ -36,6 +36,10 @@ const findForModerator = async (db, id) => {
 export const reportedThread = {
   find: (db, id, reporter) =>
     reporter ? findForReporter(db, id, reporter) : findForModerator(db, id),
+  involved: async (db, id) => {
+    const thread = await findThreadRow(db, id);
+    return thread && [thread.ownerId, thread.askerId];
+  },
   // A report, a decision and a new photo take turns, so the photos' audience follows the case.
   lock: lockThreadRow,
   setReported: (tx, id, isReported) => setImageAudience(tx, id, audienceWhen(isReported)),

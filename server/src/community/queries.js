@@ -1,10 +1,6 @@
-import * as z from 'zod';
-import { id as anId } from '../../../rules/fields.js';
 import { notBlockedBy } from '../blocks/queries.js';
-import { cursorTime, pageByTime, readCursor, toPage } from '../core/paging.js';
+import { pageByTime, readCursor, timeAndId, toPage } from '../core/paging.js';
 import { allOf, sql, values } from '../core/sql.js';
-
-const feedCursor = z.tuple([cursorTime, anId]);
 
 const author = sql`(select public_person(u) from users u where u.id = author_id) as author`;
 
@@ -14,20 +10,22 @@ const postFor = (viewer) => sql`
 
 /** The newest of each cell, from an index alone, are merged; only the page's posts are then read. */
 export const pageOfFeed = async (db, viewer, { areaKeys, tag, cursor, limit }) => {
-  const after = readCursor(cursor, feedCursor);
+  const after = readCursor(cursor, timeAndId);
+  const top = sql`order by created_at desc, id desc limit ${limit + 1}`;
+  const newest = sql`(
+    select id, created_at from ${tag ? sql`tagged_posts` : sql`posts`}
+    where ${allOf(
+      areaKeys && sql`area_key = cell`,
+      tag ? sql`tag = ${tag}` : sql`is_shown`,
+      after && sql`(created_at, id) < (${after[0]}, ${after[1]})`,
+      notBlockedBy(viewer.id, 'author_id'),
+    )}
+    ${top}) newest`;
   const rows = await db.rows(sql`
     select ${postFor(viewer)} from posts p
     where p.id = any(array(
-      select newest.id from unnest(${areaKeys}::text[]) cell, lateral (
-        select id, created_at from ${tag ? sql`tagged_posts` : sql`posts`}
-        where ${allOf(
-          sql`area_key = cell`,
-          tag ? sql`tag = ${tag}` : sql`is_shown`,
-          after && sql`(created_at, id) < (${after[0]}, ${after[1]})`,
-          notBlockedBy(viewer.id, 'author_id'),
-        )}
-        order by created_at desc, id desc limit ${limit + 1}) newest
-      order by newest.created_at desc, newest.id desc limit ${limit + 1}))
+      select id from ${areaKeys ? sql`unnest(${areaKeys}::text[]) cell, lateral ${newest}` : newest}
+      ${top}))
     order by p.created_at desc, p.id desc`);
   return toPage(rows, limit, (post) => [post.createdAt, post.id]);
 };

@@ -16,7 +16,7 @@ export const communityRoutes = async (api, { community }) => {
     '/posts',
     {
       schema: {
-        summary: 'Posts in an area and the eight around it, newest first',
+        summary: 'Posts in an area and the eight around it, or else anywhere, newest first',
         querystring: feedQuery,
         response: { 200: pageOf(postReply) },
       },

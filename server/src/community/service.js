@@ -27,7 +27,7 @@ const COMMENTS = {
 const withLocality = (post) => ({ ...post, areaName: placeOfCell(post.areaKey).name });
 
 export const createCommunity = (parts) => {
-  const { db, notifications } = parts;
+  const { db, accounts, notifications } = parts;
   const posts = createScreened(parts, POSTS);
   const comments = createScreened(parts, COMMENTS);
 
@@ -65,7 +65,7 @@ export const createCommunity = (parts) => {
     screened: [posts, comments],
 
     feed: async (viewer, { areaKey, ...query }) => {
-      const areaKeys = neighbourhoodOf(areaKey);
+      const areaKeys = areaKey && neighbourhoodOf(areaKey);
       const page = await queries.pageOfFeed(db, viewer, { ...query, areaKeys });
       return { ...page, items: page.items.map(withLocality) };
     },
@@ -73,6 +73,7 @@ export const createCommunity = (parts) => {
     read: (viewer, id) => read(db, viewer, id),
 
     post: async (tx, author, { images, ...content }) => {
+      await accounts.lockActive(tx, author.id);
       const { id } = await posts.create(tx, author, { ...content, pictures: { images } });
       return read(tx, author, id);
     },
@@ -93,6 +94,7 @@ export const createCommunity = (parts) => {
     },
 
     comment: async (tx, author, postId, { text }) => {
+      await accounts.lockActive(tx, author.id);
       const post = await lockShown(tx, author, postId);
       const { id } = await comments.create(tx, author, { postId, text });
       const comment = await queries.findComment(tx, id);

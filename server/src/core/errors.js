@@ -17,6 +17,8 @@ export const signedOut = (code = 'signed_out', message = 'Sign in to continue.')
 
 export const forbidden = (code, message) => new Refusal(403, code, message);
 
+export const suspended = () => forbidden('suspended', 'Your account is suspended.');
+
 export const notFound = (noun) => new Refusal(404, 'not_found', `This ${noun} is not available.`);
 
 export const conflict = (code, message, fields) => new Refusal(409, code, message, { fields });

@@ -29,7 +29,7 @@ export const toPage = (rows, limit, positionOf) => ({
   nextCursor: rows.length > limit ? toCursor(positionOf(rows[limit - 1])) : null,
 });
 
-const timeAndId = z.tuple([cursorTime, id]);
+export const timeAndId = z.tuple([cursorTime, id]);
 
 /**
  * One page of `select`, newest first, by keyset. `select` is a plain query with no order or limit

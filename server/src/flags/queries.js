@@ -6,10 +6,14 @@ export const insertFlag = (db, flag) =>
     on conflict (case_id, reporter_id) do update set reason = excluded.reason
     returning *`);
 
-/** People flagging in this case whom a moderator has not already overruled on the same target. */
+/**
+ * People flagging in this case whom a moderator has not already overruled on the same target. They
+ * are counted by number, since one person can delete their account and join again.
+ */
 export const countFreshFlaggers = (db, caseId) =>
   db.row(sql`
-    select count(*) from flags f
+    select count(distinct coalesce(u.phone, u.former_phone))
+    from flags f join users u on u.id = f.reporter_id
     where f.case_id = ${caseId} and not exists (
       select from flags earlier
       where (earlier.reporter_id, earlier.target_id) = (f.reporter_id, f.target_id)

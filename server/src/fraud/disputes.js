@@ -24,11 +24,11 @@ export const createDisputes = ({ clock, allowances, accounts, moderation }, repo
 
   return {
     file: async (tx, { id: disputerId }, { entryId, ...input }) => {
+      const { phone, badge } = await accounts.lockActive(tx, disputerId);
       await allowances.spend(tx, `fraud-dispute:${disputerId}`, [DISPUTE_LIMIT]);
       const lead = await queries.findReport(tx, entryId);
       if (lead?.status !== 'confirmed') throw notFound('entry');
 
-      const { phone, badge } = await accounts.find(tx, disputerId);
       const entry = await queries.listConfirmedReports(tx, identifiersOf(lead));
       const isOwnNumber = entry.flatMap(identifiersOf).includes(phone);
       if (!isOwnNumber && !badge) {

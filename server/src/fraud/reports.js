@@ -39,7 +39,7 @@ export const createReports = (parts) => {
     const { id: reportId, reporterId, name } = report;
     await queries.updateReport(tx, reportId, { ...outcome, decidedAt: clock.now() });
     const identifiers = identifiersOf(report);
-    const userIds = (await queries.listUsersWithPhones(tx, identifiers)).map(({ id }) => id);
+    const userIds = await queries.listUserIdsWithPhones(tx, identifiers);
     const announce = (isConfirmed) =>
       tellTopics(handedIn.onRegisterChange, tx, { userIds, isConfirmed });
 
@@ -76,7 +76,7 @@ export const createReports = (parts) => {
     settle,
 
     file: async (tx, { id: reporterId }, input) => {
-      if (input.phone === (await accounts.find(tx, reporterId)).phone) {
+      if (input.phone === (await accounts.lockActive(tx, reporterId)).phone) {
         throw invalid({ phone: 'This is your own number. Enter the one that they used.' });
       }
       await allowances.spend(tx, `fraud-report:${reporterId}`, [REPORT_LIMIT]);

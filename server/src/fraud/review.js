@@ -4,7 +4,6 @@ import {
   lackingToConfirm,
   reportReply,
 } from '../../../rules/fraud.js';
-import { forbidden } from '../core/errors.js';
 import * as queries from './queries.js';
 
 const MAX_RELATED = 20;
@@ -20,8 +19,10 @@ const matterOf = async (db, { targetType, targetId }) =>
 
 const shown = (report) => ({ ...reportReply.parse(report), reporter: report.reporter });
 
+const namedIn = (db, reports) => queries.listUserIdsWithPhones(db, reports.flatMap(identifiersOf));
+
 /** The `fraud` kind of case. */
-export const createReview = ({ accounts }, services) => ({
+export const createReview = (services) => ({
   // One decision can close other disputes, so fraud decisions take turns.
   lock: (tx) => tx.lock('fraud-decisions'),
 
@@ -46,18 +47,17 @@ export const createReview = ({ accounts }, services) => ({
       related: related.map(shown),
       reporterRecord: dispute ? null : await queries.countReportsBy(db, reports[0].reporterId),
       lacking: dispute ? null : lackingToConfirm(reports[0]),
-      namedUserIds: (await queries.listUsersWithPhones(db, identifiers)).map(({ id }) => id),
+      namedUserIds: await namedIn(db, reports),
     };
+  },
+
+  involved: async (db, moderationCase) => {
+    const { reports } = await matterOf(db, moderationCase);
+    return [...reports.map(({ reporterId }) => reporterId), ...(await namedIn(db, reports))];
   },
 
   decide: async (tx, decided, verdict) => {
     const { dispute, reports } = await matterOf(tx, decided);
-    const moderator = await accounts.find(tx, decided.decidedBy);
-    const involves = (report) =>
-      report.reporterId === moderator.id || identifiersOf(report).includes(moderator.phone);
-    if (reports.some(involves)) {
-      throw forbidden('own_case', 'Another moderator must decide a case that involves you.');
-    }
     return dispute
       ? services.disputes.decide(tx, dispute, reports, verdict)
       : services.reports.decide(tx, reports[0], verdict);

@@ -1,4 +1,4 @@
-import { forbidden, notFound, signedOut } from '../core/errors.js';
+import { forbidden, notFound, signedOut, suspended } from '../core/errors.js';
 import { networkOf } from './addresses.js';
 
 const bearerOf = ({ headers }) => /^Bearer (.+)$/i.exec(headers.authorization ?? '')?.[1];
@@ -6,7 +6,7 @@ const bearerOf = ({ headers }) => /^Bearer (.+)$/i.exec(headers.authorization ??
 const isRead = ({ method }) => method === 'GET' || method === 'HEAD';
 
 export const assertNotSuspended = (user) => {
-  if (user.isSuspended) throw forbidden('suspended', 'Your account is suspended.');
+  if (user.isSuspended) throw suspended();
 };
 
 export const assertHasProfile = (user) => {

@@ -1,7 +1,7 @@
 import {
   firstSubmissionInput,
-  submissionCaseReply,
   submissionInput,
+  submissionReply,
   withPropertyDoc,
 } from '../../../rules/kyc.js';
 import { links } from '../../../rules/links.js';
@@ -24,8 +24,8 @@ const identityFor = (input, approved) => {
 };
 
 export const createKyc = ({ db, clock, accounts, media, moderation, notifications }) => {
-  const approve = async (tx, user, { name, propertyDocCount }) => {
-    const level = propertyDocCount > 0 ? 'landlord' : 'id';
+  const approve = async (tx, user, { name, propertyDocPaths }) => {
+    const level = propertyDocPaths.length > 0 ? 'landlord' : 'id';
     // Submissions add up: a new ID leaves an earlier property check, and its date, standing.
     const keepsBadge = level === 'id' && user.badge?.level === 'landlord';
     const badge = keepsBadge ? user.badge : { level, verifiedOn: dateInIndia(clock.now()) };
@@ -60,7 +60,7 @@ export const createKyc = ({ db, clock, accounts, media, moderation, notification
     },
 
     submit: async (tx, { id: userId }, input) => {
-      const user = await accounts.lock(tx, userId);
+      const user = await accounts.lockActive(tx, userId);
       const earlier = await queries.listSubmissions(tx, userId);
       if (earlier.some(({ status }) => status === 'pending')) {
         throw conflict('already_pending', 'Your documents are already under review.');
@@ -97,7 +97,7 @@ export const createKyc = ({ db, clock, accounts, media, moderation, notification
       lock: (tx, { subjectId }) => accounts.lock(tx, subjectId),
 
       describe: async (tx, { targetId }) =>
-        submissionCaseReply.parse(await queries.findSubmission(tx, targetId)),
+        submissionReply.parse(await queries.findSubmission(tx, targetId)),
 
       decide: async (tx, { targetId, subjectId }, { approved, note }) => {
         const user = await accounts.lock(tx, subjectId);

@@ -16,12 +16,11 @@ const forEachSize = (action) => Promise.all(Object.keys(SIZES).map(action));
 
 const maySee = (viewer, picture) => {
   if (viewer.isSuspended) return false;
-  if (picture.purpose === 'kyc') return viewer.isModerator && picture.isForStaff;
-  return (
-    picture.ownerId === viewer.id ||
-    picture.isForViewer ||
-    (viewer.isModerator && picture.isForStaff)
-  );
+  const isOwner = picture.ownerId === viewer.id;
+  const isForDesk = viewer.isModerator && picture.isForStaff;
+  return picture.purpose === 'kyc'
+    ? isForDesk && !isOwner
+    : isOwner || picture.isForViewer || isForDesk;
 };
 
 export const createMedia = ({ db, disk, clock, audit }) => ({

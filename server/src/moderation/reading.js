@@ -8,6 +8,9 @@ export const ownCaseRefusal = () =>
 export const topicOf = ({ cases }, { kind, targetType }) =>
   cases[`${kind}/${targetType}`] ?? cases[kind];
 
+export const isInvolved = async (db, topic, moderationCase, moderator) =>
+  (await topic.involved?.(db, moderationCase))?.includes(moderator.id);
+
 // A moderator whom a report names must not learn who sent it.
 const AGAINST_VIEWER = { isOwn: true, subjectId: null, subjectName: null };
 
@@ -15,19 +18,20 @@ export const createReading = ({ db, clock, handedIn }) => {
   const viewerFor = ({ id }) => ({ moderatorId: id, now: clock.now() });
 
   const described = async (moderator, row) => {
-    const details = (await topicOf(handedIn, row).describe(db, row)) ?? null;
-    const isNamed = details?.namedUserIds?.includes(moderator.id);
+    const topic = topicOf(handedIn, row);
+    // A closed case gives no further sight of its target, such as a chat that has gone on.
+    const details = (row.status === 'open' && (await topic.describe(db, row))) || null;
     const title = details && caseTitle(row.kind, details);
-    return { ...row, details, title, ...(isNamed && AGAINST_VIEWER) };
+    const isParty = await isInvolved(db, topic, row, moderator);
+    return { ...row, details, title, ...(isParty && AGAINST_VIEWER) };
   };
-  const undescribed = (row) => ({ ...row, details: null, title: null });
 
   return {
     queue: async (moderator, query) => {
       const page = await queries.pageOfOpenCases(db, viewerFor(moderator), query);
       // One case that cannot be described must not hide the rest. Opening it shows the fault.
       const items = page.items.map((row) =>
-        described(moderator, row).catch(() => undescribed(row)),
+        described(moderator, row).catch(() => ({ ...row, title: null })),
       );
       return { ...page, items: await Promise.all(items) };
     },
@@ -39,8 +43,7 @@ export const createReading = ({ db, clock, handedIn }) => {
 
     read: async (moderator, id) => {
       const row = found(await queries.findCaseFor(db, viewerFor(moderator), id), 'case');
-      // A closed case gives no further sight of its target, such as a chat that has gone on.
-      const shown = row.status === 'open' ? await described(moderator, row) : undescribed(row);
+      const shown = await described(moderator, row);
       if (shown.isOwn) throw ownCaseRefusal();
       return { ...shown, flags: await queries.groupFlags(db, id) };
     },

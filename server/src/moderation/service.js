@@ -3,13 +3,14 @@ import { conflict, found } from '../core/errors.js';
 import { createClaims } from './claims.js';
 import { isReported } from './personal.js';
 import * as queries from './queries.js';
-import { createReading, ownCaseRefusal, topicOf } from './reading.js';
+import { createReading, isInvolved, ownCaseRefusal, topicOf } from './reading.js';
 import { createScreening } from './screening.js';
 
 /**
  * Cases for a person to decide. Each topic hands in, for its kind of case:
  * - `lock(tx, case)`, if its own code also changes cases, so that both take locks in one order
- * - `describe(db, case)`: what the moderator is shown, unless they are among its `namedUserIds`
+ * - `describe(db, case)`: what the moderator is shown
+ * - `involved(db, case)`, if others than its subject may neither read nor decide it: their ids
  * - `decide(tx, case, {approved, note, publicSummary})`: applies the decision and tells its subject
  */
 export const createModeration = (parts) => {
@@ -38,8 +39,10 @@ export const createModeration = (parts) => {
     decide: (moderator, caseId, { decision, note = null, publicSummary }) =>
       db.transaction(async (tx) => {
         const pending = found(await queries.findCase(tx, caseId), 'case');
-        if (pending.subjectId === moderator.id) throw ownCaseRefusal();
         const topic = topicOf(handedIn, pending);
+        const isOwn = pending.subjectId === moderator.id;
+        if (isOwn || (await isInvolved(tx, topic, pending, moderator))) throw ownCaseRefusal();
+
         const approved = decision === 'approve';
         await topic.lock?.(tx, pending);
         const decided = await queries.closeCase(tx, caseId, {

@@ -1,13 +1,15 @@
 import { MAX_UNREAD_COUNT } from '../../../rules/notifications.js';
 import { pageByTime } from '../core/paging.js';
 import { allOf, sql, values } from '../core/sql.js';
+import { pushTokensOf } from '../sessions/queries.js';
 
 export const insertNotification = (db, notification) =>
   db.row(sql`insert into notifications ${values(notification)} returning *`);
 
 export const findNotification = (db, id) =>
   db.row(sql`
-    select n.* from notifications n join users u on u.id = n.user_id and u.deleted_at is null
+    select n.*, ${pushTokensOf(sql`u.id`)} as tokens
+    from notifications n join users u on u.id = n.user_id and u.deleted_at is null
     where n.id = ${id}`);
 
 export const pageOfInbox = (db, userId, paging) =>

@@ -23,8 +23,8 @@ export const createNotifications = ({ db, clock, live, push }) => ({
   push: async ({ id }) => {
     const notification = await queries.findNotification(db, id);
     if (!notification) return;
-    const { userId, title, body, urgency, link } = notification;
-    await push.notify(userId, { title, body, urgency, link });
+    const { userId, title, body, urgency, link, tokens } = notification;
+    await push.notify(userId, { title, body, urgency, link, tokens });
   },
 
   inbox: (user, paging) => queries.pageOfInbox(db, user.id, paging),

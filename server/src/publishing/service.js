@@ -44,10 +44,9 @@ export const createPublishing = (parts, kind) => {
   const attachPhotos = (tx, { id, ownerId, photos }) =>
     media.attach(tx, { recordId: id, ownerId, fields: { photos }, audience: 'staff' });
 
-  // The owner's row is locked first, so that parallel requests cannot pass the limit together.
   const asOwner = (user, id, work) =>
     db.transaction(async (tx) => {
-      const owner = await accounts.lock(tx, user.id);
+      const owner = await accounts.lockActive(tx, user.id);
       const record = found(await queries.lock(tx, id), noun);
       if (record.ownerId === user.id) return work(tx, owner, record);
       if (record.status !== 'active') throw notFound(noun);
@@ -117,7 +116,7 @@ export const createPublishing = (parts, kind) => {
     listOwn: (user, paging) => queries.pageOfOwn(db, user.id, paging),
 
     create: async (tx, user, { draft, ...content }) => {
-      const owner = await accounts.lock(tx, user.id);
+      const owner = await accounts.lockActive(tx, user.id);
       if (!draft) await assertMayPublish(tx, owner, content);
       const now = clock.now();
       const record = await queries.insert(tx, {

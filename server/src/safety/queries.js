@@ -1,3 +1,4 @@
+import { UNREVIEWED_LIMIT } from '../../../rules/safety.js';
 import { pageByTime } from '../core/paging.js';
 import { allOf, sql } from '../core/sql.js';
 
@@ -10,11 +11,23 @@ export const pageOfReports = (db, viewerId, { areaKey, ...paging }) =>
     paging,
   );
 
-/** Hidden ones too: a report that was taken down still counts against its author's limits. */
-export const listLatestByAuthor = (db, { authorId, areaKey }, limit) =>
+// Hidden ones too: a report that was taken down still counts against its author's limits.
+const latestWhere = (isTheirs, areaKey) => sql`(
+  select created_at from safety_reports where ${isTheirs} and area_key = ${areaKey}
+  order by created_at desc limit ${UNREVIEWED_LIMIT.max})`;
+
+export const listLatestByAuthor = (db, { id }, areaKey) =>
+  db.rows(latestWhere(sql`author_id = ${id}`, areaKey));
+
+/** What deleted accounts reported before this one was made. Any of them may be the same person. */
+export const listLatestByLeavers = (db, { createdAt }, areaKey) =>
   db.rows(sql`
-    select created_at from safety_reports where author_id = ${authorId} and area_key = ${areaKey}
-    order by created_at desc limit ${limit}`);
+    ${latestWhere(sql`author_id is null and created_at <= ${createdAt}`, areaKey)}
+    union all
+    ${latestWhere(
+      sql`author_id = any(array(select id from users where deleted_at <= ${createdAt}))`,
+      areaKey,
+    )}`);
 
 export const findAnotherByAuthor = (db, { id, authorId, areaKey }) =>
   db.row(sql`

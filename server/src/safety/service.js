@@ -8,10 +8,11 @@ import * as queries from './queries.js';
 import { createScores } from './scores.js';
 
 const ONE_A_DAY = 'You can file one report on an area in 24 hours.';
-const REPORTS_OFTEN = 'This person has already reported this area twice in 30 days.';
+const REPORTS_OFTEN =
+  'This person, or an account deleted before they joined, has already reported this area twice in 30 days.';
 
 export const createSafety = (parts) => {
-  const { db, clock } = parts;
+  const { db, clock, accounts } = parts;
   const scores = createScores(parts);
   const reports = createScreened(parts, {
     targetType: 'safety_report',
@@ -25,6 +26,11 @@ export const createSafety = (parts) => {
     }),
   });
 
+  const waitUnder = (limit, earlier) => {
+    const times = earlier.map(({ createdAt }) => Date.parse(createdAt));
+    return secondsUntilRoom(times, limit, clock.now().getTime());
+  };
+
   return {
     handedIn: reports.handedIn,
     score: scores.read,
@@ -32,20 +38,18 @@ export const createSafety = (parts) => {
 
     list: (viewer, query) => queries.pageOfReports(db, viewer.id, query),
 
-    file: async (tx, author, { photo, ...content }) => {
-      const own = { authorId: author.id, areaKey: content.areaKey };
-      await tx.lock(`safety:${author.id}`);
-      const earlier = await queries.listLatestByAuthor(tx, own, UNREVIEWED_LIMIT.max);
-      const times = earlier.map(({ createdAt }) => Date.parse(createdAt));
-      const waitUnder = (limit) => secondsUntilRoom(times, limit, clock.now().getTime());
-
-      const wait = waitUnder(REPORT_LIMIT);
+    file: async (tx, { id }, { photo, ...content }) => {
+      const author = await accounts.lockActive(tx, id);
+      const own = await queries.listLatestByAuthor(tx, author, content.areaKey);
+      const wait = waitUnder(REPORT_LIMIT, own);
       if (wait > 0) throw tooOften(ONE_A_DAY, wait);
-      const holdReason = waitUnder(UNREVIEWED_LIMIT) > 0 ? REPORTS_OFTEN : null;
+
+      const perhapsOwn = await queries.listLatestByLeavers(tx, author, content.areaKey);
+      const isFrequent = waitUnder(UNREVIEWED_LIMIT, [...own, ...perhapsOwn]) > 0;
       const report = await reports.create(tx, author, {
         ...content,
         pictures: { photo },
-        holdReason,
+        holdReason: isFrequent ? REPORTS_OFTEN : null,
       });
       return { ...report, isMine: true };
     },

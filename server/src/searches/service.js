@@ -18,7 +18,7 @@ const nameOfCentre = ({ geohash, areaName }) => {
 export const createSearches = ({ db, clock, accounts }) => ({
   /** Saving the same filters again gives the search that is there. */
   save: async (tx, { id: userId }, input) => {
-    await accounts.lock(tx, userId);
+    await accounts.lockActive(tx, userId);
     const filters = filtersOf(input);
     const same = await queries.findSame(tx, userId, filters);
     if (same) return same;

@@ -7,14 +7,17 @@ import * as queries from './queries.js';
 // Nodes tell each other of every change. This bounds the harm if one such message is lost.
 const TRUST_MS = 5000;
 const CHANGED = 'caller:changed';
+const ANYONE = 'anyone';
 
 /** Who holds each access token, remembered briefly so that most requests cost no query. */
 export const createCallers = ({ db, clock, live }) => {
   const known = new LRUCache({ max: 20_000, ttl: TRUST_MS });
-  let changesSeen = 0;
+  // For each look-up under way, the users who have changed since it began.
+  const underWay = new Set();
+  const noteChange = (userId) => underWay.forEach((changed) => changed.add(userId));
 
   const forget = ({ userId, sessionId, disconnect }) => {
-    changesSeen += 1;
+    noteChange(userId);
     for (const [token, caller] of known.entries()) if (caller.id === userId) known.delete(token);
     if (!disconnect) return;
     const { adapter, sockets } = live.io.sockets;
@@ -26,7 +29,7 @@ export const createCallers = ({ db, clock, live }) => {
   live.on(CHANGED, forget);
 
   live.afterMissing(async () => {
-    changesSeen += 1;
+    noteChange(ANYONE);
     known.clear();
     const sockets = [...live.io.sockets.sockets.values()];
     const sessionOf = (socket) => socket.data.user.sessionId;
@@ -36,11 +39,17 @@ export const createCallers = ({ db, clock, live }) => {
   });
 
   const lookUp = async (token) => {
-    const changesBefore = changesSeen;
-    const row = await queries.findCaller(db, tokenHash(token));
-    const caller = row && { ...row, expiresAt: Date.parse(row.issuedAt) + ACCESS_LIFETIME };
-    // A row read while something changed may already be stale.
-    if (caller && changesSeen === changesBefore) known.set(token, caller);
+    const changed = new Set();
+    underWay.add(changed);
+    const row = await queries
+      .findCaller(db, tokenHash(token))
+      .finally(() => underWay.delete(changed));
+    if (!row) return null;
+    // The row may be stale already, and a socket let in by it would stay open.
+    if (changed.has(row.id) || changed.has(ANYONE)) return lookUp(token);
+
+    const caller = { ...row, expiresAt: Date.parse(row.issuedAt) + ACCESS_LIFETIME };
+    known.set(token, caller);
     return caller;
   };
 

@@ -1,5 +1,9 @@
 import { sql, values } from '../core/sql.js';
 
+/** SQL for the push tokens of the devices on which a user is signed in. */
+export const pushTokensOf = (userId) => sql`
+  array(select distinct push_token from sessions where user_id = ${userId} and push_token is not null)`;
+
 export const insertSession = (db, session) =>
   db.row(sql`insert into sessions ${values(session)} returning id`);
 
