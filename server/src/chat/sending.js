@@ -2,7 +2,8 @@ import { ALERT_GAP, CLOSED_REASONS } from '../../../rules/chat.js';
 import { shifted } from '../../../rules/time.js';
 import { forbidden, found } from '../core/errors.js';
 import { withVerdicts } from '../shield/verdicts.js';
-import { appendMessage, findSent } from './messageQueries.js';
+import { appendMessage, createAppender } from './appending.js';
+import { findSent } from './messageQueries.js';
 import { findOpenReport, findThread } from './queries.js';
 import { audienceWhen } from './reports.js';
 
@@ -10,11 +11,11 @@ export const closedRefusal = (reason) =>
   forbidden(reason.startsWith('blocked') ? 'blocked' : 'chat_closed', CLOSED_REASONS[reason]);
 
 /** Gives `send(user, message)`, which stores it once however often it comes, and gives the ack. */
-export const createSending = ({ db, clock, media, shield }, tell) => {
+export const createSending = ({ db, clock, log, media, shield }, tell) => {
+  const appendText = createAppender({ db, log });
   const appendWithImage = (draft) =>
     db.transaction(async (tx) => {
-      const payments = draft.payments && JSON.stringify(draft.payments);
-      const stored = await appendMessage(tx, { ...draft, payments });
+      const stored = await appendMessage(tx, draft);
       if (!stored) return undefined;
       await media.attach(tx, {
         recordId: stored.id,
@@ -41,7 +42,7 @@ export const createSending = ({ db, clock, media, shield }, tell) => {
     const content = { threadId, clientId, text, imageUrl, payments, senderId: user.id };
     const now = clock.now();
     const draft = { ...content, now, quietSince: shifted(now, -ALERT_GAP) };
-    const stored = await (imageUrl ? appendWithImage(draft) : appendMessage(db, draft));
+    const stored = await (imageUrl ? appendWithImage(draft) : appendText(draft));
 
     if (stored) {
       const { id, seq, sentAt, senderName, isSenderInRegister, recipientId } = stored;
