@@ -24,6 +24,8 @@ create table threads (
 create index on threads (context_id, created_at);
 create index on threads (owner_id, last_message_at, id);
 create index on threads (asker_id, last_message_at, id);
+create index unread_by_owner on threads (owner_id) where owner_unread > 0;
+create index unread_by_asker on threads (asker_id) where asker_unread > 0;
 
 create table messages (
   id uuid not null default gen_random_uuid(),

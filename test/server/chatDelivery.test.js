@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
 import fc from 'fast-check';
+import { lockThreadRow } from '../../server/src/chat/queries.js';
 import { hasEarlier } from '../../src/utils/transcript.js';
 import { newEnquiry, say, textsOf, wholeHistory } from '../support/chat.js';
 import { createChatDevice, FATES } from '../support/chatDevice.js';
@@ -98,3 +100,20 @@ for (const [missed, shownAtOnce] of [
     assert.deepEqual(textsOf(device.transcript.read()), all);
   });
 }
+
+test('of messages that arrive together, one in a locked thread holds up no other', async () => {
+  const [held, free] = [await newEnquiry(server, flat), await newEnquiry(server, flat)];
+  const send = (sender, { thread }, text) =>
+    server.parts.chat.send(sender, { threadId: thread.id, clientId: randomUUID(), text });
+
+  let waiting;
+  await server.db.transaction(async (tx) => {
+    await lockThreadRow(tx, held.thread.id);
+    waiting = send(held.seeker, held, 'Held');
+    const acks = await Promise.all([send(free.seeker, free, 'One'), send(owner, free, 'Two')]);
+    assert.deepEqual([acks[0].seq, acks[1].seq], [1, 2]);
+  });
+  assert.equal((await waiting).seq, 1);
+  assert.deepEqual(textsOf(await wholeHistory(owner, held.thread)), ['Held']);
+  assert.deepEqual(textsOf(await wholeHistory(owner, free.thread)), ['One', 'Two']);
+});

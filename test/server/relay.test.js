@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { setImmediate } from 'node:timers/promises';
 import {
+  BATCH_GAP_MS,
   createIncoming,
   createOutgoing,
   OVERTAKEN_MS,
@@ -26,7 +27,7 @@ const link = (t) => {
     sendApart: async (...events) => {
       for (const event of events) {
         outgoing.add(event);
-        await pass(10);
+        await pass(BATCH_GAP_MS);
       }
     },
     arrive: (...numbers) => numbers.forEach((number) => receive(batches[number - 1])),
@@ -37,7 +38,7 @@ test('an event leaves at once, and those close behind it leave together', async 
   const { outgoing, batches, pass } = link(t);
   ['a', 'b', 'c'].forEach(outgoing.add);
   assert.equal(batches.length, 1);
-  await pass(10);
+  await pass(BATCH_GAP_MS);
   assert.deepEqual(
     batches.map(({ events }) => events),
     [['a'], ['b', 'c']],

@@ -1,14 +1,16 @@
 import DataLoader from 'dataloader';
-import { empty, join, sql } from '../core/sql.js';
+import { ALERT_GAP } from '../../../rules/chat.js';
+import { empty, join, raw, sql } from '../core/sql.js';
 import { isInRegister } from '../shield/register.js';
 import { closedReason, forEachSide } from './queries.js';
 
 const MOST_TOGETHER = 50;
+const QUIET_SINCE = raw(`turn.now - interval '${ALERT_GAP} milliseconds'`);
 
 const countForRecipient = (mine) => sql`
   ${mine('unread')} = ${mine('unread')} + (${mine('id')} = recipient_id)::integer,
   ${mine('alert_seq')} = coalesce(${mine('alert_seq')}, case
-    when ${mine('id')} = recipient_id and (${mine('alerted_at')} > "quietSince") is not true
+    when ${mine('id')} = recipient_id and (${mine('alerted_at')} > ${QUIET_SINCE}) is not true
     then m.seq end)`;
 
 // Takes each thread's next `seq`, stores its first draft and queues the push. The drafts come
@@ -18,7 +20,7 @@ const appending = (ifLocked) => sql`
     select distinct on ("threadId") place, fields.*
     from unnest((select $1::json[])) with ordinality given (draft, place),
       json_to_record(draft) fields ("threadId" uuid, "senderId" uuid, "clientId" uuid, text text,
-        "imageUrl" text, payments jsonb, now timestamptz, "quietSince" timestamptz)
+        "imageUrl" text, payments jsonb, now timestamptz)
     order by "threadId", place
   ), turn as (
     select * from draft, lateral (

@@ -78,7 +78,8 @@ export const lockThread = async (tx, userId, id) => {
 
 export const sumUnread = (db, userId) =>
   db.row(sql`
-    select coalesce(sum(unread_count), 0) as total from ${seats} t where user_id = ${userId}`);
+    select coalesce(sum(unread_count), 0) as total from ${seats} t
+    where user_id = ${userId} and unread_count > 0`);
 
 export const saveReadMark = (db, { id, side, userId }, seq) => {
   const mine = columnsOf(side);

@@ -1,5 +1,4 @@
-import { ALERT_GAP, CLOSED_REASONS } from '../../../rules/chat.js';
-import { shifted } from '../../../rules/time.js';
+import { CLOSED_REASONS } from '../../../rules/chat.js';
 import { forbidden, found } from '../core/errors.js';
 import { withVerdicts } from '../shield/verdicts.js';
 import { appendMessage, createAppender } from './appending.js';
@@ -40,13 +39,12 @@ export const createSending = ({ db, clock, log, media, shield }, tell) => {
     const { threadId, clientId, text = null, imageUrl = null } = input;
     const payments = imageUrl && (await shield.paymentsInPhoto(user, imageUrl));
     const content = { threadId, clientId, text, imageUrl, payments, senderId: user.id };
-    const now = clock.now();
-    const draft = { ...content, now, quietSince: shifted(now, -ALERT_GAP) };
+    const draft = { now: clock.now().toISOString(), ...content };
     const stored = await (imageUrl ? appendWithImage(draft) : appendText(draft));
 
     if (stored) {
       const { id, seq, sentAt, senderName, isSenderInRegister, recipientId } = stored;
-      await announce(recipientId, { ...content, id, seq, sentAt, senderName, isSenderInRegister });
+      await announce(recipientId, { id, seq, sentAt, senderName, isSenderInRegister, ...content });
       return { id, seq, sentAt };
     }
 

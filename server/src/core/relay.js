@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 // A NOTIFY for each event would cost nearly as much as storing a message.
-const BATCH_GAP_MS = 2;
+export const BATCH_GAP_MS = 20;
 export const PULSE_MS = 1000;
 export const OVERTAKEN_MS = 1000;
 export const SILENCE_MS = 4000;
