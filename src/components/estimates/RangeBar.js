@@ -30,6 +30,7 @@ const RangeBar = ({ range: { low, median, high }, pin }) => {
           <Text variant="tag" color={colors.ink}>
             {pin.label}
           </Text>
+          <Text variant="strong">{formatRupees(pin.rent)}</Text>
           <Icon name="map-marker" size={24} color={colors.ink} />
         </View>
       )}
