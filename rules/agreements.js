@@ -1,5 +1,14 @@
 import * as z from 'zod';
-import { calendarDate, line, paragraph, rupees, timestamp, uuid, wholeNumber } from './fields.js';
+import {
+  calendarDate,
+  deposit,
+  line,
+  paragraph,
+  rent,
+  timestamp,
+  uuid,
+  wholeNumber,
+} from './fields.js';
 
 export const DISCLAIMER = 'Draft – not legal advice; stamp and register as required.';
 
@@ -43,8 +52,8 @@ const terms = z.object({
   licenseeName: partyName("Enter the tenant's full name."),
   address: line({ missing: "Enter the property's full address.", max: 500 }),
   inMaharashtra: z.boolean('Say whether the property is in Maharashtra.').nullish(),
-  rent: rupees({ label: 'rent', min: 500, max: 1_000_000 }),
-  deposit: rupees({ label: 'deposit', min: 0, max: 20_000_000 }),
+  rent,
+  deposit,
   startDate: calendarDate,
   termMonths: months('term in months', 1).default(DEFAULT_MONTHS.termMonths),
   noticeMonths: months('months of notice', 0).default(DEFAULT_MONTHS.noticeMonths),

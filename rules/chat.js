@@ -18,7 +18,7 @@ import { GUARDED_PREVIEWS } from './shield.js';
 import { cleanLine } from './text.js';
 import { MINUTE, SECOND } from './time.js';
 
-export const MAX_MESSAGE_LENGTH = 4000;
+const MAX_MESSAGE_LENGTH = 4000;
 export const DELETED_USER = 'Deleted user';
 /** After a push, a thread that stays unread is quiet for this long. */
 export const ALERT_GAP = 5 * MINUTE;

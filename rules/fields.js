@@ -47,6 +47,10 @@ export const wholeNumber = (bounds) =>
 export const rupees = (bounds) =>
   boundedInteger(bounds, formatRupees, `Enter the ${bounds.label} in whole rupees, like 25,000.`);
 
+export const RENT_BOUNDS = { min: 500, max: 1_000_000 };
+export const rent = rupees({ label: 'rent', ...RENT_BOUNDS });
+export const deposit = rupees({ label: 'deposit', min: 0, max: 20_000_000 });
+
 const NOT_A_MOBILE = 'Enter a 10-digit Indian mobile number.';
 export const phone = fromText(parsePhone, z.string(NOT_A_MOBILE));
 

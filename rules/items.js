@@ -4,8 +4,10 @@ import {
   creationDefaults,
   IN_REVIEW,
   nearbyQuery,
+  priceBound,
   publishedFields,
   publishedReply,
+  sortAmong,
   withOrderedRange,
 } from './publishing.js';
 
@@ -57,16 +59,14 @@ export const itemInput = z.object({ ...fields, ...creationDefaults });
 
 export const itemChanges = z.object(fields).partial();
 
-const priceBound = optional(rupees({ label: 'price', min: 0, max: 100_000_000 }));
-
 export const itemQuery = withOrderedRange(
   nearbyQuery.extend({
     q: optional(line({ max: MAX_SEARCH_LENGTH })),
     category: optional(fields.category),
     condition: optional(fields.condition),
-    priceMin: priceBound,
-    priceMax: priceBound,
-    sort: optional(choice(SORTS, 'Choose an order.')).transform((sort) => sort ?? 'newest'),
+    priceMin: priceBound('price'),
+    priceMax: priceBound('price'),
+    sort: sortAmong(SORTS),
   }),
   'priceMin',
   'priceMax',

@@ -2,9 +2,11 @@ import * as z from 'zod';
 import {
   calendarDate,
   choice,
+  deposit,
   line,
   oneOf,
   optional,
+  rent,
   rupees,
   setOf,
   timestamp,
@@ -17,8 +19,10 @@ import {
   creationDefaults,
   IN_REVIEW,
   nearbyQuery,
+  priceBound,
   publishedFields,
   publishedReply,
+  sortAmong,
   withOrderedRange,
 } from './publishing.js';
 
@@ -86,8 +90,8 @@ const fields = {
   ...publishedFields,
   kind: choice(KINDS, 'Choose rental or flatmate.'),
   type: choice(TYPES, 'Choose the type of home.'),
-  rent: rupees({ label: 'rent', min: 500, max: 1_000_000 }),
-  deposit: rupees({ label: 'deposit', min: 0, max: 20_000_000 }),
+  rent,
+  deposit,
   furnishing: choice(FURNISHINGS, 'Choose the furnishing.'),
   genderPref: optional(choice(GENDER_PREFS, 'Choose who it is for.')),
   amenities: setOf(z.array(line({ max: 40 })).max(30, 'Choose at most 30 amenities.')),
@@ -123,19 +127,17 @@ export const listingInput = z
 
 export const listingChanges = z.object(fields).partial();
 
-const rentBound = optional(rupees({ label: 'rent', min: 0, max: 100_000_000 }));
-
 export const listingQuery = withOrderedRange(
   nearbyQuery.extend({
     kind: optional(fields.kind),
     // In a query string an unescaped "+" arrives as a space.
     type: optional(z.preprocess((type) => (type === '3BHK ' ? '3BHK+' : type), fields.type)),
-    rentMin: rentBound,
-    rentMax: rentBound,
+    rentMin: priceBound('rent'),
+    rentMax: priceBound('rent'),
     furnishing: optional(fields.furnishing),
     genderPref: fields.genderPref,
     propertyVerified: verifiedOnly,
-    sort: optional(choice(SORTS, 'Choose an order.')).transform((sort) => sort ?? 'newest'),
+    sort: sortAmong(SORTS),
   }),
   'rentMin',
   'rentMax',

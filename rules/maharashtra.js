@@ -14,7 +14,7 @@ const PLACE_AT_END =
   /(maharashtra|महाराष्ट्र|मुंबई|पुणे|ठाणे|नागपूर|नाशिक|\b(mh|mumbai|bombay|pune|thane|nagpur|nashik|chinchwad|kolhapur|solapur|sambhajinagar))$/i;
 
 /** Whether an address is in Maharashtra, or undefined if it does not say. */
-export const addressIsInMaharashtra = (address) => {
+const addressIsInMaharashtra = (address) => {
   const text = asciiDigits(address).replace(COUNTRY_AT_END, '');
   const [, pinStart] = PIN_AT_END.exec(text) ?? [];
   if (pinStart) return STATE_PIN.test(pinStart);

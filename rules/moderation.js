@@ -12,7 +12,7 @@ export const CASE_KINDS = {
   content: 'Reported',
   fraud: 'Fraud',
 };
-export const DECISIONS = { approve: 'Approve', reject: 'Reject' };
+const DECISIONS = { approve: 'Approve', reject: 'Reject' };
 
 /** Waiting cases are counted this far, so that counting costs the same however many there are. */
 export const MAX_COUNTED_CASES = 500;

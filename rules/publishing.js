@@ -2,6 +2,7 @@
 import * as z from 'zod';
 import { personReply } from './accounts.js';
 import {
+  choice,
   fromText,
   geohash,
   latitude,
@@ -9,6 +10,7 @@ import {
   longitude,
   optional,
   paragraph,
+  rupees,
   timestamp,
   uploads,
   uuid,
@@ -55,6 +57,11 @@ export const nearbyQuery = pageQuery.extend({
     fromText(Number, z.number(BAD_RADIUS).positive(BAD_RADIUS).max(MAX_RADIUS_KM, BAD_RADIUS)),
   ).transform((km) => km ?? DEFAULT_RADIUS_KM),
 });
+
+export const priceBound = (label) => optional(rupees({ label, min: 0, max: 100_000_000 }));
+
+export const sortAmong = (sorts) =>
+  optional(choice(sorts, 'Choose an order.')).transform((sort) => sort ?? 'newest');
 
 export const withOrderedRange = (query, min, max) =>
   query.refine((filters) => (filters[min] ?? 0) <= (filters[max] ?? Infinity), {

@@ -51,7 +51,7 @@ export const createStage = ({ parts, standIns }) => {
       const isRepeat = uploaded.has(svg);
       uploaded.add(svg);
       const sizes = { ...(await draw(svg)), ...(isRepeat && { fingerprint: null }) };
-      return (await db.transaction((tx) => media.store(tx, owner, purpose, sizes))).url;
+      return (await media.store(owner, purpose, sizes)).url;
     },
 
     /** Runs `work` with the clock set back. */

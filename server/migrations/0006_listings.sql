@@ -30,6 +30,8 @@ create table listings (
   amenities text[] not null,
   photos text[] not null check (cardinality(photos) between 1 and 10),
   description text not null,
+  -- What chats call it, so that they never show words that no review has passed.
+  approved_title text,
   reject_reason text,
   -- Why the next review must be a person's, whatever the AI says.
   hold_reason text,

@@ -36,6 +36,7 @@ create table items (
   goods bigint generated always as (goods_in(words)) stored,
   photos text[] not null check (cardinality(photos) between 1 and 10),
   description text not null,
+  approved_title text,
   reject_reason text,
   hold_reason text,
   findings jsonb,

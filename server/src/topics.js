@@ -67,34 +67,33 @@ const TOPICS = {
  * - `events`: socket events
  * - `cases`: by kind or `kind/targetType`, how a moderation case is shown and what its decision does
  * - `flaggable`: by target type, what reporting it does
- * - `onBlock`, `onSuspend`: what follows a block or a suspension, or its lifting
- * - `onJoin`: what follows when a number gets an account
- * - `personal`: its part in exporting and deleting a person
- * - `onRegisterChange`: what follows when a report enters or leaves the fraud register
- * - `onRemove`: what follows when its owner deletes a listing or an item
  * - `vetting`: the rules' own check of a listing or an item, beside the AI's
  */
-const CONTRIBUTIONS = [
-  'tasks',
-  'schedule',
-  'events',
-  'cases',
-  'flaggable',
+const BY_NAME = ['tasks', 'schedule', 'events', 'cases', 'flaggable', 'vetting'];
+
+/**
+ * What a topic may hand in one of. Each `on…` is `(tx, change)`, and runs in its cause's transaction.
+ * - `personal`: its part in exporting and deleting a person
+ * - `onJoin`: a number gets an account
+ * - `onBlock`, `onSuspend`: a block or a suspension, or its lifting
+ * - `onCreate`, `onEdit`, `onLive`, `onRemove`: these steps in the life of a listing or an item
+ * - `onRegisterChange`: a report enters or leaves the fraud register
+ */
+const HOOKS = [
+  'personal',
+  'onJoin',
   'onBlock',
   'onSuspend',
   'onCreate',
-  'onLive',
   'onEdit',
-  'onJoin',
-  'personal',
-  'onRegisterChange',
+  'onLive',
   'onRemove',
-  'vetting',
+  'onRegisterChange',
 ];
 
 /** Gives `core` with every service added, and `handedIn`, which is complete once all are built. */
 export const assembleTopics = (core) => {
-  const handedIn = Object.fromEntries(CONTRIBUTIONS.map((kind) => [kind, {}]));
+  const handedIn = Object.fromEntries([...BY_NAME, ...HOOKS].map((kind) => [kind, {}]));
   const parts = { ...core, handedIn };
   const routes = [];
 
@@ -102,7 +101,8 @@ export const assembleTopics = (core) => {
     const topic = build(parts);
     parts[name] = topic.service;
     if (topic.routes) routes.push(topic.routes);
-    for (const kind of CONTRIBUTIONS) Object.assign(handedIn[kind], topic[kind]);
+    for (const kind of BY_NAME) Object.assign(handedIn[kind], topic[kind]);
+    for (const kind of HOOKS) if (topic[kind]) handedIn[kind][name] = topic[kind];
   }
   return { parts, routes };
 };

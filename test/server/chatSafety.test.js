@@ -237,3 +237,17 @@ test('a chat about an item says when it is sold, and no new one starts', async (
   assert.equal((await openThread(buyer, { id }, 'item')).context.availability, 'sold');
   await refused(latecomer.post('/threads', { contextType: 'item', contextId: id }), 404);
 });
+
+test('a chat shows an edited title only once it has passed review', async () => {
+  const [seller, buyer] = [await server.verified('Rohan Kale'), await server.signUp('Asha Rao')];
+  const item = await postItem(server, seller);
+  const thread = await openThread(buyer, item, 'item');
+
+  const title = 'Fridge, pay 500 token to book';
+  await ok(seller.patch(`/items/${item.id}`, { title }));
+  await server.jobsDone();
+  assert.equal((await view(buyer, thread)).context.title, item.title);
+
+  await ok(server.decide(item.id, 'approve'));
+  assert.equal((await view(buyer, thread)).context.title, title);
+});

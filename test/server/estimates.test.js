@@ -54,7 +54,7 @@ test('quartiles interpolate over live rentals of the very type within a true 2 k
   assert.deepEqual({ low, median, high, comparables }, expected);
   assert.deepEqual([lowConfidence, aiCalls()], [false, 0]);
 
-  const rangeAt = (type) => server.parts.estimates.rangeAt(server.db, { ...place, type });
+  const rangeAt = (type) => server.parts.estimates.rangeAround({ ...place, kind: 'rental', type });
   assert.deepEqual([await rangeAt('2BHK'), await rangeAt('flat')], [expected, null]);
 });
 
@@ -129,4 +129,12 @@ test('demand follows the threads of 30 days, and comparables the listings of 90'
   for (const { id } of listings) await ok(owner.post(`/listings/${id}/confirm`));
   assert.deepEqual(await afterDays(58), ['low', 2]);
   assert.deepEqual(await afterDays(2), ['low', 0]);
+});
+
+test('a repeated Idempotency-Key gives the first estimate without asking the AI again', async () => {
+  const home = { ...emptyPlace(), areaName: 'Kharadi, Pune', type: 'PG', furnishing: 'full' };
+  const send = () => ok(sam.post('/ai/estimate', home, { 'idempotency-key': 'form-1' }));
+  const first = await send();
+  server.ai.mode = 'error';
+  assert.deepEqual(await send(), first);
 });

@@ -4,6 +4,7 @@ import { after, test } from 'node:test';
 import sharp from 'sharp';
 import { MAX_UPLOAD_BYTES, PURPOSES, thumbnailOf } from '../../rules/media.js';
 import { DAY } from '../../rules/time.js';
+import { unavailable } from '../../server/src/core/errors.js';
 import { ok, refused } from '../support/client.js';
 import { listingBody, postListing } from '../support/listings.js';
 import { asUpload, plainPicture } from '../support/pictures.js';
@@ -85,4 +86,20 @@ test('an upload that is never attached is erased after 7 days', async () => {
   await server.advance(2 * DAY);
   assert.deepEqual(await filesOf(abandonedId), []);
   await ok(server.nobody.get(photos[0]));
+});
+
+test('an upload that the store took only half of is erased later', async (t) => {
+  const { disk } = server.parts;
+  const put = disk.put.bind(disk);
+  let written;
+  const putThenFail = async (key, bytes) => {
+    await put((written = key), bytes);
+    throw unavailable('unavailable', 'The store is down.');
+  };
+  t.mock.method(disk, 'put', putThenFail, { times: 1 });
+  await assert.rejects(sam.upload('kyc'), /503/);
+  assert.equal((await filesOf(written)).length, 1);
+
+  await server.advance(8 * DAY);
+  assert.deepEqual(await filesOf(written), []);
 });

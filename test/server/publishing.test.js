@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { after, afterEach, test } from 'node:test';
 import { idsIn, ok, refused, statusesOf } from '../support/client.js';
 import { postItem } from '../support/items.js';
-import { listingBody, postListing } from '../support/listings.js';
+import { emptyPlace, listingBody, postListing } from '../support/listings.js';
 import { startTestServer } from '../support/testServer.js';
 
 const server = await startTestServer();
@@ -47,6 +47,16 @@ test('a draft waits for verification, then is published', async () => {
   assert.equal((await ok(nina.post(`/listings/${id}/publish`))).status, 'pending_moderation');
   await server.jobsDone();
   assert.equal((await ok(sam.get(`/listings/${id}`))).status, 'active');
+});
+
+test('a draft is as new as the day on which it is published', async () => {
+  const { geohash, ...place } = emptyPlace();
+  const owner = await server.landlord('Om Deshmukh');
+  const draft = await postListing(server, owner, { ...place, draft: true });
+  const other = await postListing(server, owner, place);
+  await ok(owner.post(`/listings/${draft.id}/publish`));
+  await server.jobsDone();
+  assert.deepEqual(await idsIn(sam.get(`/listings?geohash=${geohash}`)), [draft.id, other.id]);
 });
 
 test('an invalid form saves nothing, even as a draft', async () => {

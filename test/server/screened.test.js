@@ -92,11 +92,10 @@ for (const [type, writer] of Object.entries(WRITERS)) {
 
   test(`${type}: it is out of sight while its author is suspended`, async () => {
     const { assertShown } = await write();
-    for (const isSuspended of [true, false]) {
-      await server.db.transaction((tx) =>
-        server.parts.handedIn.onSuspend[type](tx, { userId: author.id, isSuspended }),
-      );
-      await assertShown(!isSuspended);
+    const moderator = await server.moderator();
+    for (const action of ['suspend', 'restore']) {
+      await ok(moderator.post(`/moderation/people/${author.id}/${action}`, { reason: 'Spam.' }));
+      await assertShown(action === 'restore');
     }
   });
 }

@@ -7,6 +7,7 @@ import { ok, refused } from '../support/client.js';
 import { fileFraudReport, STORY, SUMMARY } from '../support/fraud.js';
 import { listingBody } from '../support/listings.js';
 import { emptyCell, fileReport, flagTogether, writePost } from '../support/neighbourhood.js';
+import { fileRequest, resolveRequest, setStatus, startTenancy } from '../support/tenancy.js';
 import { startTestServer } from '../support/testServer.js';
 
 const server = await startTestServer();
@@ -126,4 +127,11 @@ test('a moderator does not decide a report on their own chat', async () => {
   const thread = await openThread(moderator, (await newChat(server)).flat);
   await flagTogether([moderator], 'thread', thread);
   await refused(server.decide(thread.id, 'reject', { note: 'Rude to me.' }), 403, 'own_case');
+});
+
+test('a request cannot be reopened to a landlord who has just left', async () => {
+  const { admin, tenant, property } = await startTenancy(server);
+  const request = await resolveRequest(admin, await ok(fileRequest(tenant, property)));
+  await ok(admin.delete('/me'));
+  await refused(setStatus(tenant, request, 'open'), 409, 'tenancy_ended');
 });

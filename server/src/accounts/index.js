@@ -7,8 +7,8 @@ export const accountsTopic = (parts) => {
   return {
     service,
     routes: accountRoutes,
-    personal: { accounts: personalAccount },
-    onSuspend: { accounts: followDeletedStanding(service) },
+    personal: personalAccount,
+    onSuspend: followDeletedStanding(service),
     tasks: { sweepCodes: service.sweepCodes },
     schedule: { sweepCodes: '20 * * * *' },
     flaggable: { user: { find: service.findReported } },

@@ -28,6 +28,9 @@ export const findOrCreateUser = (db, phone, now) =>
 
 export const findUser = (db, id) => db.row(sql`select * from users where id = ${id}`);
 
+export const listIdsWithPhones = async (db, phones) =>
+  (await db.rows(sql`select id from users where phone = any(${phones})`)).map(({ id }) => id);
+
 export const lockUser = (db, id) =>
   db.row(sql`select * from users where id = ${id} for no key update`);
 

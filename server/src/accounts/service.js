@@ -44,6 +44,7 @@ export const createAccounts = (parts) => {
     sweepCodes: codes.sweep,
     update,
     find: queries.findUser,
+    idsWithPhones: queries.listIdsWithPhones,
     lock: queries.lockUser,
     lockUndeleted,
 

@@ -5,5 +5,5 @@ import { createAds } from './service.js';
 export const adsTopic = (parts) => ({
   service: createAds(parts),
   routes: adRoutes,
-  personal: { ads: personalAds },
+  personal: personalAds,
 });

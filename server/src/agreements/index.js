@@ -5,5 +5,5 @@ import { createAgreements } from './service.js';
 export const agreementsTopic = (parts) => ({
   service: createAgreements(parts),
   routes: agreementRoutes,
-  personal: { agreements: personalAgreements },
+  personal: personalAgreements,
 });

@@ -5,5 +5,5 @@ import { createAudit } from './service.js';
 export const auditTopic = (parts) => ({
   service: createAudit(parts),
   routes: auditRoutes,
-  personal: { audit: personalAudit },
+  personal: personalAudit,
 });

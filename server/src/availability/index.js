@@ -8,8 +8,6 @@ export const availabilityTopic = (parts) => {
     routes: availabilityRoutes,
     tasks: { checkAvailability: service.checkAll },
     schedule: { checkAvailability: '20 * * * *' },
-    onLive: {
-      availability: (tx, { noun, record }) => noun === 'listing' && service.restart(tx, record),
-    },
+    onLive: (tx, { noun, record }) => noun === 'listing' && service.restart(tx, record),
   };
 };

@@ -5,5 +5,5 @@ import { createBlocks } from './service.js';
 export const blocksTopic = (parts) => ({
   service: createBlocks(parts),
   routes: blockRoutes,
-  personal: { blocks: personalBlocks },
+  personal: personalBlocks,
 });

@@ -50,7 +50,7 @@ export const createAlerts = ({ db, clock, log, notifications, live: { io } }) =>
 
   return async ({ hasWaited, ...seat }) => {
     if (!hasWaited && (await isConnected(seat.userId))) {
-      await queries.queueAlertAfter(db, { ...seat, hasWaited: true }, TIME_TO_READ);
+      await addJob(db, 'alertRecipient', { ...seat, hasWaited: true }, { delayMs: TIME_TO_READ });
     } else {
       await db.transaction((tx) => alert(tx, seat));
     }

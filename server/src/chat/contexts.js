@@ -1,27 +1,15 @@
 import { availabilityOf, CONTEXT_TYPES } from '../../../rules/chat.js';
-import { listingTitle } from '../../../rules/listings.js';
+import { itemKind } from '../items/kind.js';
+import { listingKind } from '../listings/kind.js';
 import { findContexts } from './queries.js';
 
-const SOURCES = {
-  listing: {
-    table: 'listings',
-    columns: 'kind, type, area_name, rent as price',
-    titleOf: listingTitle,
-    contextTypeOf: ({ kind }) => (kind === 'flatmate' ? 'flatmate' : 'listing'),
-  },
-  item: {
-    table: 'items',
-    columns: 'title, price',
-    titleOf: ({ title }) => title,
-    contextTypeOf: () => 'item',
-  },
-};
+const KINDS = { listing: listingKind, item: itemKind };
 
-export const sourceOf = ({ contextType }) => SOURCES[CONTEXT_TYPES[contextType]];
+export const kindOf = ({ contextType }) => KINDS[CONTEXT_TYPES[contextType]];
 
 const summarise = (thread, record) => ({
   availability: availabilityOf(record),
-  title: record ? sourceOf(thread).titleOf(record) : null,
+  title: record?.approvedTitle ?? null,
   price: record?.isShown ? record.price : null,
   photo: record?.isShown ? record.photo : null,
 });
@@ -31,9 +19,9 @@ const hasLostOwner = ({ side, other }) => side === 'asker' && !other;
 /** For each thread, what its members may still see of its listing or item. */
 export const contextsOf = async (db, threads) => {
   const records = new Map();
-  for (const source of new Set(threads.map(sourceOf))) {
-    const ids = threads.filter((one) => sourceOf(one) === source).map((one) => one.contextId);
-    for (const record of await findContexts(db, source, ids)) records.set(record.id, record);
+  for (const kind of new Set(threads.map(kindOf))) {
+    const ids = threads.filter((one) => kindOf(one) === kind).map((one) => one.contextId);
+    for (const record of await findContexts(db, kind, ids)) records.set(record.id, record);
   }
   return threads.map((thread) =>
     summarise(thread, hasLostOwner(thread) ? null : records.get(thread.contextId)),

@@ -10,10 +10,10 @@ export const chatTopic = (parts) => {
   return {
     service,
     routes: chatRoutes,
-    personal: { chat: personalChat(parts) },
+    personal: personalChat(parts),
     events: { 'message:send': { input: messageInput, handle: service.send } },
     tasks: { alertRecipient: createAlerts(parts) },
     flaggable: { thread: reportedThread },
-    onBlock: { chat: service.announceBlock },
+    onBlock: service.announceBlock,
   };
 };

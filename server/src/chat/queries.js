@@ -103,23 +103,13 @@ export const settleAlert = (db, { id, side }, alertedAt) => {
 export const threadsAwaitingAlert = (db, userId) =>
   db.rows(sql`select id from ${seats} t where user_id = ${userId} and alert_seq is not null`);
 
-export const queueAlertAfter = (db, payload, ms) =>
-  db.rows(sql`
-    select from graphile_worker.add_job('alertRecipient', ${JSON.stringify(payload)}::json,
-      run_at => now() + ${ms} * interval '1 millisecond')`);
-
-export const markAlertsRead = (db, { userId, aboutUserId, link }, now) =>
-  db.rows(sql`
-    update notifications set read_at = ${now}
-    where user_id = ${userId} and about_user_id = ${aboutUserId} and link = ${link}
-      and read_at is null`);
-
 export const threadsBetween = (db, userId, otherId) =>
   db.rows(sql`${threadsOf(userId)} and t.other_id = ${otherId}`);
 
-export const findContexts = (db, { table, columns }, ids) =>
+export const findContexts = (db, { table, priceField }, ids) =>
   db.rows(sql`
-    select id, status, is_shown, deleted_at, photos[1] as photo, ${raw(columns)}
+    select id, status, is_shown, deleted_at, approved_title, photos[1] as photo,
+      ${raw(priceField)} as price
     from ${raw(table)} where id = any(${ids})`);
 
 export const findOpenReport = (db, threadId) =>

@@ -4,7 +4,7 @@ import { links } from '../../../rules/links.js';
 import { forbidden, found } from '../core/errors.js';
 import { readCursor, toPage } from '../core/paging.js';
 import { withVerdicts } from '../shield/verdicts.js';
-import { contextsOf, sourceOf } from './contexts.js';
+import { contextsOf, kindOf } from './contexts.js';
 import { lastMessagesOf, messagesAfter, messagesBefore } from './messageQueries.js';
 import * as queries from './queries.js';
 import { closedRefusal, createSending } from './sending.js';
@@ -30,18 +30,17 @@ const readThread = async (db, user, id) =>
   (await describe(db, user, [found(await queries.findThread(db, user.id, id), 'chat')]))[0];
 
 export const createChat = (parts) => {
-  const { db, clock } = parts;
+  const { db, clock, notifications } = parts;
   const tell = parts.live.toUsers;
 
   const start = async (tx, user, { contextType, contextId }) => {
     const noun = CONTEXT_TYPES[contextType];
-    const { table, contextTypeOf } = sourceOf({ contextType });
-    const record = await parts[table].find(tx, contextId);
+    const record = await parts[kindOf({ contextType }).table].find(tx, contextId);
     if (record?.ownerId === user.id) throw forbidden('own_content', `This is your own ${noun}.`);
     found(record?.isShown, noun);
     const now = clock.now();
     return queries.insertThread(tx, {
-      contextType: contextTypeOf(record),
+      contextType: record.kind === 'flatmate' ? 'flatmate' : noun,
       contextId,
       ownerId: record.ownerId,
       askerId: user.id,
@@ -90,8 +89,7 @@ export const createChat = (parts) => {
         await queries.saveReadMark(tx, thread, seq);
         const otherId = thread.other?.id ?? user.id;
         if (thread.alertedAt) {
-          const alerts = { userId: user.id, aboutUserId: otherId, link: links.thread(id) };
-          await queries.markAlertsRead(tx, alerts, clock.now());
+          await notifications.markSeen(tx, user, { aboutUserId: otherId, link: links.thread(id) });
         }
         const mark = { threadId: id, userId: user.id, seq };
         tx.afterCommit(() => tell([user.id, otherId], 'thread:read', mark));

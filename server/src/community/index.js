@@ -3,14 +3,18 @@ import { communityRoutes } from './routes.js';
 import { createCommunity } from './service.js';
 
 export const communityTopic = (parts) => {
-  const { screened, ...service } = createCommunity(parts);
-  const merged = (name) => Object.assign({}, ...screened.map(({ handedIn }) => handedIn[name]));
+  const { handedIn, ...service } = createCommunity(parts);
+  const [posts, comments] = handedIn;
+  const onSuspend = async (tx, change) => {
+    await posts.onSuspend(tx, change);
+    await comments.onSuspend(tx, change);
+  };
   return {
     service,
     routes: communityRoutes,
-    personal: { community: personalCommunity(merged('onSuspend')) },
-    tasks: merged('tasks'),
-    flaggable: merged('flaggable'),
-    onSuspend: merged('onSuspend'),
+    personal: personalCommunity(onSuspend),
+    tasks: { ...posts.tasks, ...comments.tasks },
+    flaggable: { ...posts.flaggable, ...comments.flaggable },
+    onSuspend,
   };
 };

@@ -1,6 +1,5 @@
 import { lists } from '../core/personal.js';
 import { sql } from '../core/sql.js';
-import { tellTopics } from '../core/topics.js';
 
 /** `onSuspend` is what takes a person's posts and comments out of sight. */
 export const personalCommunity = (onSuspend) => ({
@@ -14,7 +13,7 @@ export const personalCommunity = (onSuspend) => ({
     likes: sql`select post_id from post_likes where user_id = ${id}`,
   })),
 
-  hide: (tx, { id }) => tellTopics(onSuspend, tx, { userId: id, isSuspended: true }),
+  hide: (tx, { id }) => onSuspend(tx, { userId: id, isSuspended: true }),
 
   // Other people's comments go with the post that they are on.
   records: ({ id }) => sql`

@@ -62,7 +62,7 @@ export const createCommunity = (parts) => {
   };
 
   return {
-    screened: [posts, comments],
+    handedIn: [posts.handedIn, comments.handedIn],
 
     feed: async (viewer, { areaKey, ...query }) => {
       const areaKeys = areaKey && neighbourhoodOf(areaKey);

@@ -4,10 +4,20 @@ import { sql, values } from './sql.js';
 const KEY_LIFETIME = 7 * DAY;
 
 export const createIdempotency = ({ db, clock }) => ({
-  /** Runs `create(tx)`, unless this key has created something already: then gives that. */
-  once: ({ userId, path, key }, create) =>
-    db.transaction(async (tx) => {
-      if (!key) return create(tx);
+  /**
+   * Runs `create(tx, prepared)`, unless this key has created something already: then gives that.
+   * Whatever waits on the outside world goes in `prepare()`, which holds no database connection.
+   */
+  once: async ({ userId, path, key }, create, prepare) => {
+    const isThisKey = sql`(user_id, path, key) = (${userId}, ${path}, ${key})`;
+    if (key && prepare) {
+      const earlier = await db.row(sql`select reply from idempotency_keys where ${isThisKey}`);
+      if (earlier) return earlier.reply;
+    }
+    const prepared = await prepare?.();
+
+    return db.transaction(async (tx) => {
+      if (!key) return create(tx, prepared);
       // A parallel repeat waits on this row until the first has committed or failed.
       const { reply } = await tx.row(sql`
         insert into idempotency_keys ${values({ userId, path, key, createdAt: clock.now() })}
@@ -15,12 +25,12 @@ export const createIdempotency = ({ db, clock }) => ({
         returning reply`);
       if (reply) return reply;
 
-      const record = await create(tx);
+      const record = await create(tx, prepared);
       await tx.rows(sql`
-        update idempotency_keys set reply = ${JSON.stringify(record)}
-        where (user_id, path, key) = (${userId}, ${path}, ${key})`);
+        update idempotency_keys set reply = ${JSON.stringify(record)} where ${isThisKey}`);
       return record;
-    }),
+    });
+  },
 
   sweep: () =>
     db.rows(sql`

@@ -1,7 +1,5 @@
 import { sql } from '../core/sql.js';
 
-export const listByPhone = (db, phone) => db.rows(sql`select id from users where phone = ${phone}`);
-
 export const countCasesOf = (db, subjectId) =>
   db.row(sql`
     select count(*) filter (where status = 'open') as open,

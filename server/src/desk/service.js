@@ -62,8 +62,8 @@ export const createDesk = ({ db, clock, accounts, sessions, notifications, audit
     restore: changeStanding('restore'),
 
     search: async ({ phone }) => {
-      const matches = await queries.listByPhone(db, phone);
-      return wholePage(await Promise.all(matches.map(({ id }) => dossier(id))));
+      const ids = await accounts.idsWithPhones(db, [phone]);
+      return wholePage(await Promise.all(ids.map(dossier)));
     },
   };
 };

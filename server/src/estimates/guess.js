@@ -1,6 +1,7 @@
 import * as z from 'zod';
+import { RENT_BOUNDS } from '../../../rules/fields.js';
 
-const rent = z.int().min(500).max(1_000_000);
+const rent = z.int().min(RENT_BOUNDS.min).max(RENT_BOUNDS.max);
 
 /** What the AI is asked where there are too few listings to count from. */
 export const GUESS_RENT = {

@@ -5,5 +5,5 @@ import { createEstimates } from './service.js';
 export const estimatesTopic = (parts) => ({
   service: createEstimates(parts),
   routes: estimateRoutes,
-  personal: { estimates: personalEstimates },
+  personal: personalEstimates,
 });

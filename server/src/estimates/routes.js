@@ -1,4 +1,6 @@
 import { estimateInput, estimateReply } from '../../../rules/estimates.js';
+import { fairRentReply } from '../../../rules/fairRent.js';
+import { idParams } from '../../../rules/fields.js';
 import { pageOf, pageQuery } from '../../../rules/paging.js';
 
 export const estimateRoutes = async (api, { estimates }) => {
@@ -12,11 +14,11 @@ export const estimateRoutes = async (api, { estimates }) => {
         response: { 201: estimateReply },
       },
     },
-    async ({ user, body }, reply) => {
-      // Before the transaction, which must not stay open while the AI thinks.
-      const figures = await estimates.figuresFor(body);
-      return reply.created((tx) => estimates.store(tx, user, body, figures));
-    },
+    ({ user, body }, reply) =>
+      reply.created(
+        (tx, figures) => estimates.store(tx, user, body, figures),
+        () => estimates.figuresFor(body),
+      ),
   );
 
   api.get(
@@ -29,5 +31,17 @@ export const estimateRoutes = async (api, { estimates }) => {
       },
     },
     ({ user, query }) => estimates.listOwn(user, query),
+  );
+
+  api.get(
+    '/listings/:id/fair-rent',
+    {
+      schema: {
+        summary: "A listing's rent on its area's range",
+        params: idParams,
+        response: { 200: fairRentReply },
+      },
+    },
+    ({ user, params }) => estimates.fairRent(user, params.id),
   );
 };

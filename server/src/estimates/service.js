@@ -1,4 +1,5 @@
 import { COMPARABLE_KM, demandOf, MIN_COMPARABLES } from '../../../rules/estimates.js';
+import { hasRentRange, rentMarkOf } from '../../../rules/fairRent.js';
 import { blurPosition } from '../../../rules/geo.js';
 import { pointsWithin } from './grid.js';
 import { GUESS_RENT } from './guess.js';
@@ -18,7 +19,7 @@ const rangeOf = ({ comparables, quartiles }) => {
 const asNeighbours = (nearest, points) =>
   nearest.map(([at, rent, sqft, furnishing]) => ({ km: points[at].km, rent, sqft, furnishing }));
 
-export const createEstimates = ({ db, clock, ai }) => {
+export const createEstimates = ({ db, clock, ai, listings }) => {
   const marketOf = (home) => ({
     points: pointsWithin(home, COMPARABLE_KM),
     type: home.type,
@@ -43,15 +44,21 @@ export const createEstimates = ({ db, clock, ai }) => {
   const guess = (home, neighbours) =>
     ai.ask(GUESS_RENT, { ...home, knownRents: neighbours.slice(0, MIN_COMPARABLES) });
 
+  /** `{low, median, high, comparables}` around a rental, or null. It never asks the AI. */
+  const rangeAround = async (listing) => {
+    if (!hasRentRange(listing)) return null;
+    const rents = await queries.findQuartiles(db, marketOf(listing));
+    const range = rangeOf(rents);
+    return range && { ...range, comparables: rents.comparables };
+  };
+
   return {
-    /**
-     * `{low, median, high, comparables}` for `{lat, lon, type}`, or null under five comparables.
-     * It never calls the AI and stores nothing. `tx` is a transaction or the database.
-     */
-    rangeAt: async (tx, home) => {
-      const rents = await queries.findQuartiles(tx, marketOf(home));
-      const range = rangeOf(rents);
-      return range && { ...range, comparables: rents.comparables };
+    rangeAround,
+
+    fairRent: async (user, listingId) => {
+      const listing = await listings.read(user, listingId);
+      const range = await rangeAround(listing);
+      return { range, mark: range && rentMarkOf(listing.rent, range) };
     },
 
     figuresFor: async (home) => {

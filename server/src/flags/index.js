@@ -7,7 +7,7 @@ export const flagsTopic = (parts) => {
   return {
     service,
     routes: flagRoutes,
-    personal: { flags: personalFlags },
+    personal: personalFlags,
     cases: { content: service.contentCase },
   };
 };

@@ -104,7 +104,7 @@ export const createScreened = ({ db, clock, media, moderation, notifications }, 
     handedIn: {
       tasks: { [task]: screen },
       flaggable: { [targetType]: { find, lock, hide, restore, takeDown } },
-      onSuspend: { [targetType]: followSuspension },
+      onSuspend: followSuspension,
     },
 
     lock,

@@ -7,7 +7,7 @@ export const fraudTopic = (parts) => {
   return {
     service,
     routes: fraudRoutes,
-    personal: { fraud: personalFraud(service) },
+    personal: personalFraud(service),
     cases: { fraud: service.reviewCase },
   };
 };

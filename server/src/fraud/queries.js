@@ -76,9 +76,6 @@ export const listNamesInRanges = (db, ranges, limit) =>
     ) named
     limit ${limit}`);
 
-export const listUserIdsWithPhones = async (db, phones) =>
-  (await db.rows(sql`select id from users where phone = any (${phones})`)).map(({ id }) => id);
-
 export const insertDispute = async (db, { reportIds, ...fields }) => {
   const dispute = await db.row(sql`insert into fraud_disputes ${values(fields)} returning *`);
   await db.rows(sql`

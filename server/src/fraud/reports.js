@@ -1,6 +1,7 @@
 import { identifiersOf, lackingToConfirm, REPORT_LIMIT } from '../../../rules/fraud.js';
-import { findPhones, findUpiIds, phoneOfUpiId } from '../../../rules/identifiers.js';
+import { phoneOfUpiId } from '../../../rules/identifiers.js';
 import { links } from '../../../rules/links.js';
+import { firstNamedIn } from '../../../rules/shield.js';
 import { invalid } from '../core/errors.js';
 import { tellTopics } from '../core/topics.js';
 import { keysOfName } from './names.js';
@@ -20,7 +21,7 @@ const assertConfirmable = (report, publicSummary) => {
   if (lacking) throw invalid({ decision: `This report cannot be confirmed without ${lacking}.` });
   if (!publicSummary) throw invalid({ publicSummary: 'Write the summary that everyone will see.' });
   // A search by name masks identifiers, and shows the summary whole.
-  if (findPhones(publicSummary).length + findUpiIds(publicSummary).length > 0) {
+  if (firstNamedIn(publicSummary)) {
     throw invalid({ publicSummary: 'Leave phone numbers and UPI IDs out of the summary.' });
   }
 };
@@ -39,7 +40,7 @@ export const createReports = (parts) => {
     const { id: reportId, reporterId, name } = report;
     await queries.updateReport(tx, reportId, { ...outcome, decidedAt: clock.now() });
     const identifiers = identifiersOf(report);
-    const userIds = await queries.listUserIdsWithPhones(tx, identifiers);
+    const userIds = await accounts.idsWithPhones(tx, identifiers);
     const announce = (isConfirmed) =>
       tellTopics(handedIn.onRegisterChange, tx, { userIds, isConfirmed });
 

@@ -19,10 +19,8 @@ const matterOf = async (db, { targetType, targetId }) =>
 
 const shown = (report) => ({ ...reportReply.parse(report), reporter: report.reporter });
 
-const namedIn = (db, reports) => queries.listUserIdsWithPhones(db, reports.flatMap(identifiersOf));
-
 /** The `fraud` kind of case. */
-export const createReview = (services) => ({
+export const createReview = ({ accounts }, services) => ({
   // One decision can close other disputes, so fraud decisions take turns.
   lock: (tx) => tx.lock('fraud-decisions'),
 
@@ -47,13 +45,14 @@ export const createReview = (services) => ({
       related: related.map(shown),
       reporterRecord: dispute ? null : await queries.countReportsBy(db, reports[0].reporterId),
       lacking: dispute ? null : lackingToConfirm(reports[0]),
-      namedUserIds: await namedIn(db, reports),
+      namedUserIds: await accounts.idsWithPhones(db, identifiers),
     };
   },
 
   involved: async (db, moderationCase) => {
     const { reports } = await matterOf(db, moderationCase);
-    return [...reports.map(({ reporterId }) => reporterId), ...(await namedIn(db, reports))];
+    const named = await accounts.idsWithPhones(db, reports.flatMap(identifiersOf));
+    return [...named, ...reports.map(({ reporterId }) => reporterId)];
   },
 
   decide: async (tx, decided, verdict) => {

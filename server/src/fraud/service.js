@@ -16,7 +16,7 @@ export const createFraud = (parts) => {
     search: createSearch(parts),
     report: reports.file,
     dispute: disputes.file,
-    reviewCase: createReview({ reports, disputes }),
+    reviewCase: createReview(parts, { reports, disputes }),
     reportsBy: (user, paging) => queries.pageOfReportsBy(db, user.id, paging),
     disputesBy: (user, paging) => queries.pageOfDisputesBy(db, user.id, paging),
   };

@@ -1,4 +1,4 @@
-export const GATEWAY_TIMEOUT_MS = 10_000;
+const GATEWAY_TIMEOUT_MS = 10_000;
 
 /** Posts JSON to an operator's address. Throws unless it answers 2xx in time. */
 export const postJson = async (

@@ -58,12 +58,12 @@ export const createApi = async (parts) => {
   api.setErrorHandler(sendRefusal);
   api.decorateRequest('user', null);
 
-  /** Answers 201 with what `create(tx)` gives, once for each Idempotency-Key. */
-  api.decorateReply('created', function created(create) {
+  /** Answers 201 with what `create(tx, await prepare?.())` gives, once for each Idempotency-Key. */
+  api.decorateReply('created', function created(create, prepare) {
     const { user, url, headers } = this.request;
     const key = validated(idempotencyHeader, headers)['idempotency-key'];
     this.code(201);
-    return idempotency.once({ userId: user.id, path: url.split('?')[0], key }, create);
+    return idempotency.once({ userId: user.id, path: url.split('?')[0], key }, create, prepare);
   });
 
   api.decorateReply('emptyAfter', async function emptyAfter(work) {

@@ -7,7 +7,7 @@ export const kycTopic = (parts) => {
   return {
     service,
     routes: kycRoutes,
-    personal: { kyc: personalKyc },
+    personal: personalKyc,
     cases: { kyc: service.reviewCase },
   };
 };

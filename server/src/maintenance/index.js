@@ -9,7 +9,7 @@ export const maintenanceTopic = (parts) => {
   return {
     service: createMaintenance({ ...parts, alerts }),
     routes: maintenanceRoutes,
-    personal: { maintenance: personalMaintenance },
+    personal: personalMaintenance,
     tasks: { sendMaintenanceBatches: alerts.sendBatches },
     schedule: { sendMaintenanceBatches: `*/${BATCH_MINUTES} * * * *` },
   };

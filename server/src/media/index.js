@@ -7,7 +7,7 @@ export const mediaTopic = (parts) => {
   return {
     service,
     routes: mediaRoutes,
-    personal: { media: personalMedia },
+    personal: personalMedia,
     tasks: { sweepMedia: service.sweep },
     schedule: { sweepMedia: '30 * * * *' },
   };

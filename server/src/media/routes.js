@@ -49,7 +49,10 @@ export const mediaRoutes = async (api, { media }) => {
         await spool.write(chunksOfFile(request));
         return inTurn(async () => media.prepare(await spool.read()));
       });
-      return reply.created((tx) => media.store(tx, request.user, request.query.purpose, sizes));
+      return reply.created(
+        (tx, stored) => stored,
+        () => media.store(request.user, request.query.purpose, sizes),
+      );
     },
   );
 

@@ -24,16 +24,17 @@ const maySee = (viewer, picture) => {
 };
 
 export const createMedia = ({ db, disk, clock, audit }) => ({
-  /** Decodes an upload. Slow, so it is done before any transaction begins. */
+  /** Decodes an upload into what `store` takes. */
   prepare: async (bytes) => {
     const sizes = await renderSizes(bytes);
     return { ...sizes, fingerprint: await takeFingerprint(sizes.display) };
   },
 
-  store: async (tx, user, purpose, sizes) => {
+  // The row comes first, so that the sweep finds whatever a failure leaves in the store.
+  store: async (user, purpose, sizes) => {
     const picture = { id: randomUUID(), ownerId: user.id, purpose, createdAt: clock.now() };
     const fingerprint = purpose === 'photo' ? sizes.fingerprint : null;
-    await queries.insertMedia(tx, { ...picture, fingerprint });
+    await queries.insertMedia(db, { ...picture, fingerprint });
     await forEachSize((size) => disk.put(fileKey(picture, size), sizes[size]));
     return { url: urlOf(picture.id) };
   },

@@ -5,7 +5,7 @@ import { createModeration } from './service.js';
 export const moderationTopic = (parts) => ({
   service: createModeration(parts),
   routes: moderationRoutes,
-  personal: { moderation: personalCases },
+  personal: personalCases,
   tasks: { forgetDecidedNumbers: () => forgetDecidedNumbers(parts.db) },
   schedule: { forgetDecidedNumbers: '15 * * * *' },
 });

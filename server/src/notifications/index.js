@@ -7,7 +7,7 @@ export const notificationsTopic = (parts) => {
   return {
     service,
     routes: notificationRoutes,
-    personal: { notifications: personalNotifications },
+    personal: personalNotifications,
     tasks: { pushNotification: service.push },
   };
 };

@@ -22,7 +22,12 @@ export const countUnread = (db, userId) =>
     select count(*)
     from (select from notifications where ${unreadBy(userId)} limit ${MAX_UNREAD_COUNT}) unread`);
 
-export const markRead = (db, userId, { id, upTo }, now) =>
+export const markRead = (db, userId, { id, upTo, aboutUserId, link }, now) =>
   db.rows(sql`
     update notifications set read_at = ${now}
-    where ${allOf(unreadBy(userId), id && sql`id = ${id}`, upTo && sql`created_at <= ${upTo}`)}`);
+    where ${allOf(
+      unreadBy(userId),
+      id && sql`id = ${id}`,
+      upTo && sql`created_at <= ${upTo}`,
+      link && sql`(about_user_id, link) = (${aboutUserId}, ${link})`,
+    )}`);

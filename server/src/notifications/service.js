@@ -36,4 +36,7 @@ export const createNotifications = ({ db, clock, live, push }) => ({
     await queries.markRead(db, user.id, which, clock.now());
     return queries.countUnread(db, user.id);
   },
+
+  /** Marks those about `{aboutUserId, link}`, whose subject the user has now seen for themselves. */
+  markSeen: (tx, user, subject) => queries.markRead(tx, user.id, subject, clock.now()),
 });

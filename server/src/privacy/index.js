@@ -9,7 +9,7 @@ export const privacyTopic = (parts) => {
     routes: privacyRoutes,
     tasks: { purgeDeleted: service.purge },
     schedule: { purgeDeleted: '5 * * * *' },
-    onJoin: { privacy: service.rejoin },
-    personal: { plumbing: personalPlumbing },
+    onJoin: service.rejoin,
+    personal: personalPlumbing,
   };
 };

@@ -9,7 +9,7 @@ export const propertiesTopic = (parts) => {
   return {
     service: { ...properties, invites },
     routes: propertyRoutes,
-    personal: { properties: personalProperties },
+    personal: personalProperties,
     tasks: { announceInvite: invites.announce, sweepInvites: invites.sweep },
     schedule: { sweepInvites: '50 * * * *' },
   };

@@ -2,6 +2,8 @@ import { lists, statements } from '../core/personal.js';
 import { sql } from '../core/sql.js';
 import { RECEIVED_INVITES } from './queries.js';
 
+const ownProperties = ({ id }) => sql`select id from properties where admin_id = ${id}`;
+
 export const personalProperties = {
   export: lists(({ id }) => ({
     properties: sql`
@@ -18,8 +20,12 @@ export const personalProperties = {
       where invitee_id = ${id} order by created_at`,
   })),
 
-  // Invites go by number, so the number's next account would get them.
-  hide: statements(({ phone }) => [sql`delete from property_invites where phone = ${phone}`]),
+  hide: statements(({ id, phone }) => [
+    // Invites go by number, so the number's next account would get them.
+    sql`delete from property_invites where phone = ${phone}`,
+    sql`delete from tenancies where tenant_id = ${id}`,
+    sql`delete from tenancies where property_id in (${ownProperties({ id })})`,
+  ]),
 
-  records: ({ id }) => sql`select id from properties where admin_id = ${id}`,
+  records: ownProperties,
 };

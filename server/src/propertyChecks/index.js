@@ -7,9 +7,9 @@ export const propertyChecksTopic = (parts) => {
   return {
     service,
     routes: propertyCheckRoutes,
-    personal: { propertyChecks: personalPropertyChecks },
+    personal: personalPropertyChecks,
     cases: { 'kyc/property_check': service.reviewCase },
-    onEdit: { propertyChecks: service.followEdit },
-    onRemove: { propertyChecks: service.followRemoval },
+    onEdit: service.followEdit,
+    onRemove: service.followRemoval,
   };
 };

@@ -16,11 +16,12 @@ export const createReview = (parts, kind, queries) => {
     const live = await queries.update(tx, record.id, {
       status: 'active',
       approvedVersion: record.version,
+      approvedTitle: kind.titleOf(record),
       holdReason: null,
       findings: null,
       updatedAt: clock.now(),
     });
-    await tellOwner(tx, live, { title: `Your ${noun} is live`, body: kind.titleOf(live), quiet });
+    await tellOwner(tx, live, { title: `Your ${noun} is live`, body: live.approvedTitle, quiet });
     await tellTopics(handedIn.onLive, tx, { noun, record: live });
   };
 

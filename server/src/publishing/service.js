@@ -66,6 +66,8 @@ export const createPublishing = (parts, kind) => {
       ...changes,
       status,
       rejectReason: null,
+      // A draft may have waited days for verification, and would go live already buried.
+      createdAt: action === 'publish' ? clock.now() : undefined,
       updatedAt: clock.now(),
     });
     await cancel(tx, record);
@@ -98,8 +100,8 @@ export const createPublishing = (parts, kind) => {
         sweepPriceChanges: () => deletePriceChangesBefore(db, shifted(clock.now(), -DAY)),
       },
       schedule: { sweepPriceChanges: '50 * * * *' },
-      personal: { [noun]: personalPublished(kind, queries) },
-      onSuspend: { [noun]: queries.markOwnerSuspended },
+      personal: personalPublished(kind, queries),
+      onSuspend: queries.markOwnerSuspended,
     },
 
     /** Whatever its state and whoever asks: for other topics, never for a reply. */

@@ -8,7 +8,7 @@ export const safetyTopic = (parts) => {
     ...handedIn,
     service,
     routes: safetyRoutes,
-    personal: { safety: personalSafety },
+    personal: personalSafety,
     tasks: { ...handedIn.tasks, rescoreAreas: () => service.rescoreAll() },
     // 03:00 in India.
     schedule: { rescoreAreas: '30 21 * * *' },

@@ -5,5 +5,5 @@ import { createSaved } from './service.js';
 export const savedTopic = (parts) => ({
   service: createSaved(parts),
   routes: savedRoutes,
-  personal: { saved: personalSaved },
+  personal: personalSaved,
 });

@@ -8,8 +8,8 @@ export const searchesTopic = (parts) => {
   return {
     service: { ...createSearches(parts), announce },
     routes: searchRoutes,
-    personal: { searches: personalSearches },
+    personal: personalSearches,
     tasks: { alertSeekers },
-    onLive: { searches: (tx, { noun, record }) => noun === 'listing' && announce(tx, record) },
+    onLive: (tx, { noun, record }) => noun === 'listing' && announce(tx, record),
   };
 };

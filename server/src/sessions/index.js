@@ -7,7 +7,7 @@ export const sessionsTopic = (parts) => {
   return {
     service,
     routes: sessionRoutes,
-    personal: { sessions: personalSessions(service) },
+    personal: personalSessions(service),
     tasks: { sweepSessions: service.sweep },
     schedule: { sweepSessions: '10 21 * * *' },
   };

@@ -6,8 +6,8 @@ export const shieldTopic = (parts) => {
   return {
     service: { paymentsInPhoto: createScanner(parts) },
     tasks: { tellContacts },
-    onCreate: { shield: holdNewVersion },
-    onEdit: { shield: holdNewVersion },
-    onRegisterChange: { shield: onRegisterChange },
+    onCreate: holdNewVersion,
+    onEdit: holdNewVersion,
+    onRegisterChange,
   };
 };

@@ -2,6 +2,7 @@ import { buffer } from 'node:stream/consumers';
 import { LRUCache } from 'lru-cache';
 import { Piscina } from 'piscina';
 import { MINUTE } from '../../../rules/time.js';
+import { idOf } from '../media/service.js';
 import { paymentsIn } from './paymentCodes.js';
 
 const MAX_PAYMENTS = 4;
@@ -21,7 +22,7 @@ export const createScanner = ({ media }) => {
   const scanned = new LRUCache({ max: 1000 });
 
   const scan = async (sender, url) => {
-    const { stream } = await media.read(sender, url.split('/').at(-1), 'display');
+    const { stream } = await media.read(sender, idOf(url), 'display');
     const payments = (await decoder.run(await buffer(stream))).flatMap(paymentsIn);
     const distinct = new Map(payments.map((one) => [`${one.upiId} ${one.amount}`, one]));
     return [...distinct.values()].slice(0, MAX_PAYMENTS);

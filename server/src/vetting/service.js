@@ -1,4 +1,4 @@
-import { findPhones, findUpiIds } from '../../../rules/identifiers.js';
+import { namedIn } from '../../../rules/shield.js';
 import { findingsOn, wordsOf } from '../../../rules/vetting/index.js';
 import { itemKind } from '../items/kind.js';
 import { listingKind } from '../listings/kind.js';
@@ -34,15 +34,12 @@ export const createVetting = ({ db, listings, items, estimates, fraud }) => {
 
   return {
     /** The findings on a listing or an item. It asks no AI. */
-    inspect: async (noun, record) => {
-      const words = wordsOf(record);
-      const named = { phones: findPhones(words), upiIds: findUpiIds(words) };
-      return findingsOn(noun, record, {
+    inspect: async (noun, record) =>
+      findingsOn(noun, record, {
         copies: await claimPhotos(db, noun, record),
-        range: record.kind === 'rental' ? await estimates.rangeAt(db, record) : null,
-        confirmed: await fraud.confirmedAmong(db, named),
-      });
-    },
+        range: await estimates.rangeAround(record),
+        confirmed: await fraud.confirmedAmong(db, namedIn({ text: wordsOf(record) })),
+      }),
 
     /** Findings as a moderator sees them: each copied photo has its `first` beside it. */
     describe: (findings) =>
