@@ -25,17 +25,17 @@ export const allOf = (...conditions) => {
 };
 
 /**
- * For a long statement on a busy path. `compose(shape, filter, given)` runs once for each shape, text
+ * For a long statement on a busy path. `compose(given, shape, filter)` runs once for each shape, text
  * of the `filter` and set of names in `given`, and is handed placeholders in place of the values.
  */
 export const composedOnce = (compose) => {
   const texts = new Map();
-  return (shape, filter, given) => {
+  return (given, shape = {}, filter = empty) => {
     const names = Object.keys(given);
     const key = `${Object.values(shape)};${names};${filter.strings}`;
     if (!texts.has(key)) {
       const slots = names.map((name, at) => [name, raw(`$${filter.values.length + at + 1}`)]);
-      texts.set(key, compose(shape, raw(filter.text), Object.fromEntries(slots)).text);
+      texts.set(key, compose(Object.fromEntries(slots), shape, raw(filter.text)).text);
     }
     return { text: texts.get(key), values: [...filter.values, ...Object.values(given)] };
   };

@@ -50,7 +50,7 @@ export const createSearch = ({ db, clock }, kind) => {
       isWide: given.cells?.length > FEW_CELLS,
       byWords,
     };
-    return { statement: statementFor(shape, allOf(...conditions), given), startedAt };
+    return { statement: statementFor(given, shape, allOf(...conditions)), startedAt };
   };
 
   return {

@@ -28,7 +28,7 @@ const replyColumn = ([field, schema]) => {
  * touches from an index, merges them, and reads the table only for the page itself. Its one row has
  * the page's records as JSON, with the fields of the kind's `publicReply` and no others.
  */
-export const searchStatement = (kind, shape, filter, given) => {
+export const searchStatement = (kind, given, shape, filter) => {
   const { sort, most, hasPriceRange, isWide, byWords } = shape;
   const { viewerId, limit, cells, afterKey, afterId, pricedAt } = given;
   const { owner, ...stored } = kind.publicReply.shape;
