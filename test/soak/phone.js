@@ -66,19 +66,16 @@ export const openPhone = ({ person, threads, address, tally, onSent }) => {
   socket.on('message:new', receive).on('resync', () => tally('resync'));
   for (const event of ['connect', 'resync']) socket.on(event, () => queries.invalidateQueries());
 
-  const countingRefusals = Object.assign(Object.create(socket), {
-    timeout: (ms) => ({
-      emitWithAck: async (...event) => {
-        const ack = await socket.timeout(ms).emitWithAck(...event);
-        if (ack.error) tally(ack.error.code);
-        return ack;
-      },
-    }),
-  });
+  const emitWithAck = socket.emitWithAck.bind(socket);
+  socket.emitWithAck = async (...event) => {
+    const ack = await emitWithAck(...event);
+    if (ack.error) tally(ack.error.code);
+    return ack;
+  };
   const outbox = outboxIn(createStore(() => ({ entries: [] })));
   const stopSending = keepSending({
     outbox,
-    socket: countingRefusals,
+    socket,
     onSent: (message) => {
       receive({ ...message, senderId: person.id });
       onSent(message);
