@@ -135,3 +135,13 @@ test('a request cannot be reopened to a landlord who has just left', async () =>
   await ok(admin.delete('/me'));
   await refused(setStatus(tenant, request, 'open'), 409, 'tenancy_ended');
 });
+
+test('a case that is erased while it is being decided is not found', async (t) => {
+  const vikram = await server.signUp('Vikram Shah');
+  const submission = await server.submitKyc(vikram);
+  t.mock.method(server.parts.handedIn.cases.kyc, 'lock', async () => {
+    await ok(vikram.delete('/me'));
+    await server.advance(3 * HOUR);
+  });
+  await refused(server.decide(submission.id, 'approve'), 404);
+});

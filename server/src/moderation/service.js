@@ -51,8 +51,10 @@ export const createModeration = (parts) => {
           decidedBy: moderator.id,
           decidedAt: clock.now(),
         });
-        if (!decided)
-          throw conflict('already_decided', whyClosed(await queries.findCase(tx, caseId)));
+        if (!decided) {
+          const closed = found(await queries.findCase(tx, caseId), 'case');
+          throw conflict('already_decided', whyClosed(closed));
+        }
 
         await topic.decide(tx, decided, { approved, note, publicSummary });
         const { targetType, targetId, subjectId } = decided;
