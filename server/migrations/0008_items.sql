@@ -53,6 +53,11 @@ create index items_newest on items (cell, created_at, id, price, lat, lon, categ
   include (goods, owner_id) where is_shown;
 create index items_by_price on items (cell, price, id, lat, lon, category, condition)
   include (goods, created_at, owner_id) where is_shown;
+create index items_newest_of_category
+  on items (cell, category, created_at, id, price, lat, lon, condition)
+  include (goods, owner_id) where is_shown;
+create index items_by_price_of_category on items (cell, category, price, id, lat, lon, condition)
+  include (goods, created_at, owner_id) where is_shown;
 create index items_by_word on items using gin (words_in_cells(words, array[cell]))
   with (fastupdate = off) where is_shown;
 create index items_by_word_anywhere on items using gin (words) with (fastupdate = off) where is_shown;

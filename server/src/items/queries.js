@@ -12,17 +12,20 @@ export const conditionsFor = ({ category, condition, priceMin, priceMax }) => [
 export const isEachGood = (goods) =>
   allOf(...goods.map((good) => sql`r.goods & ${String(1n << BigInt(good))} <> 0`));
 
-// The next three mean the same, and each leaves PostgreSQL one way to find the items.
+// The three `hasWords` mean the same, and each leaves PostgreSQL one way to find the items.
 
 export const hasWordsUnindexed = (words) =>
   allOf(...words.map((anyOf) => sql`arrayoverlap(r.words, ${anyOf}::text[])`));
 
+const isAmongAllWith = (conditions) =>
+  sql`r.ctid = any(array(select ctid from items r where is_shown and ${allOf(...conditions)}))`;
+
 export const hasWords = (words) =>
-  allOf(...words.map((anyOf) => sql`r.words && (select ${anyOf}::text[])`));
+  isAmongAllWith(words.map((anyOf) => sql`r.words && (select ${anyOf}::text[])`));
 
 export const hasWordsInCells = (words, cells) =>
-  allOf(
-    ...words.map(
+  isAmongAllWith(
+    words.map(
       (anyOf) =>
         sql`words_in_cells(r.words, array[r.cell]) && (select words_in_cells(${anyOf}, ${cells}))`,
     ),

@@ -1,5 +1,5 @@
 import { timestamp } from '../../../rules/fields.js';
-import { allOf, column, empty, join, raw, sql } from '../core/sql.js';
+import { allOf, column, join, raw, sql } from '../core/sql.js';
 import { within } from './circle.js';
 import { shownTo } from './queries.js';
 
@@ -37,10 +37,7 @@ export const searchStatement = (kind, given, shape, filter) => {
   const key = sort === 'newest' ? raw('r.created_at') : price;
   const [beyond, direction, furthest] = ORDERS[sort.split('_').at(-1)].map(raw);
 
-  const inSight = allOf(shownTo({ id: viewerId }), given.lat && within(given));
-  // `offset 0` hides the order, which would draw the planner away from an index of words.
-  const filtered = sql`
-    select * from ${table} r where r.is_shown and ${filter} ${byWords ? sql`offset 0` : empty}`;
+  const wanted = allOf(shownTo({ id: viewerId }), filter, given.lat && within(given));
   const pastCursor = (value) =>
     afterId && sql`(${value}, r.id) ${beyond} (${afterKey}, ${afterId})`;
   const first = (count) =>
@@ -48,8 +45,8 @@ export const searchStatement = (kind, given, shape, filter) => {
 
   const ofEachCell = (ending, ...more) => {
     const hits = sql`
-      select r.id, ${key} as sort_key from (${filtered}) r
-      where ${allOf(cells && sql`r.cell = nearby.cell`, inSight, ...more)} ${ending}`;
+      select r.id, ${key} as sort_key from ${table} r
+      where ${allOf(cells && sql`r.cell = nearby.cell`, wanted, ...more)} ${ending}`;
     return cells
       ? sql`select hit.* from unnest(${cells}::text[]) nearby(cell), lateral (${hits}) hit`
       : sql`select hit.* from (${hits}) hit`;
@@ -75,7 +72,7 @@ export const searchStatement = (kind, given, shape, filter) => {
     ${topOfEachCell(sql`r.id not in (select record_id from changed)`)}
     union all
     select r.id, old_price from changed join ${table} r on r.id = record_id
-    where ${allOf(filter, inSight, pastCursor(raw('old_price')))}`;
+    where ${allOf(wanted, pastCursor(raw('old_price')))}`;
 
   // The index by price tells at once whether a range holds few records, and then has them all.
   const few = inline(cells ? FEW.nearby : FEW.anywhere);
