@@ -1,12 +1,11 @@
-import { createHash } from 'node:crypto';
+import { hash } from 'node:crypto';
 
 // The same seed gives the same sequence on every machine, so the demo never changes.
 // Hashing keeps neighbouring seeds from giving similar first values.
 export const createRandom = (seed) => {
   let draws = 0;
 
-  const next = () =>
-    createHash('sha1').update(`${seed}/${draws++}`).digest().readUInt32BE() / 2 ** 32;
+  const next = () => parseInt(hash('sha1', `${seed}/${draws++}`).slice(0, 8), 16) / 2 ** 32;
   const int = (min, max) => min + Math.floor(next() * (max - min + 1));
 
   return {
