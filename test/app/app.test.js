@@ -1,0 +1,32 @@
+// One file for all that needs the whole app, because each test file loads the app afresh.
+import { describeDevice } from './suites/device';
+import { describeNetwork } from './suites/network';
+import { describePhotos } from './suites/photos';
+import { describeScreens } from './suites/screens';
+import { launch, uninstall } from './support/device';
+import { startServer } from './support/server';
+
+const stage = {
+  open: (path, signIn = stage.town.signIn) => launch(stage.server.url, { path, signIn }),
+};
+
+beforeAll(async () => {
+  stage.server = await startServer();
+  stage.town = await stage.server.ask('fillTown');
+});
+afterAll(() => stage.server.stop());
+
+const complaints = [];
+for (const level of ['error', 'warn'])
+  jest.spyOn(console, level).mockImplementation((...words) => complaints.push(words.join(' ')));
+
+afterEach(async () => {
+  await uninstall();
+  jest.clearAllMocks();
+  expect(complaints.splice(0)).toEqual([]);
+});
+
+describe('screens', () => describeScreens(stage));
+describe('network', () => describeNetwork(stage));
+describe('photos', () => describePhotos(stage));
+describe('device', () => describeDevice(stage));
