@@ -1,11 +1,11 @@
 import { CommonActions, useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { DISCLAIMER } from '../../../rules/agreements';
-import { useParts } from '../../context/parts';
 import { useSaveAgreement, useShareAgreement } from '../../hooks/agreements';
 import { useSheet } from '../../hooks/sheet';
 import { dropUnsaved, keepUnsaved, NEW_DRAFT } from '../../stores/agreements';
 import { toast } from '../../utils/toast';
+import AboveKeyboard from '../common/AboveKeyboard';
 import Button from '../common/Button';
 import ChoiceSheet from '../common/ChoiceSheet';
 import Row from '../common/Row';
@@ -27,7 +27,6 @@ const withoutTheForm = (state) => {
 /** An agreement in the editor. It is the device's unsaved version if `isUnsaved`. */
 const OpenAgreement = ({ id, agreement, isUnsaved }) => {
   const navigation = useNavigation();
-  const { KeyboardAvoidingView } = useParts();
   const shareSheet = useSheet();
   const sharing = useShareAgreement();
   const saving = useSaveAgreement(id, (saved, sent) => {
@@ -68,7 +67,7 @@ const OpenAgreement = ({ id, agreement, isUnsaved }) => {
   );
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+    <AboveKeyboard>
       <Screen
         title="Agreement"
         subtitle={isUnsaved ? 'Not saved yet' : 'All changes saved'}
@@ -89,7 +88,7 @@ const OpenAgreement = ({ id, agreement, isUnsaved }) => {
         }))}
       />
       <LeavingSheet isUnsaved={isUnsaved} onDiscard={() => dropUnsaved(id)} />
-    </KeyboardAvoidingView>
+    </AboveKeyboard>
   );
 };
 

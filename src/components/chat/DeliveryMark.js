@@ -10,7 +10,7 @@ export const DELIVERY = {
 };
 
 const DeliveryMark = ({ status, color }) => (
-  <View role="img" aria-label={DELIVERY[status].label}>
+  <View accessible role="img" aria-label={DELIVERY[status].label}>
     <Icon
       name={DELIVERY[status].icon}
       size={15}

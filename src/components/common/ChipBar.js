@@ -5,6 +5,7 @@ import { space } from '../../theme';
 const ChipBar = ({ children }) => (
   <ScrollView
     horizontal
+    keyboardShouldPersistTaps="handled"
     showsHorizontalScrollIndicator={false}
     style={styles.bar}
     contentContainerStyle={styles.chips}

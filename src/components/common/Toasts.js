@@ -26,14 +26,18 @@ const LOOKS = {
   failed: look('alert-circle', colors.danger),
 };
 
-const Toasts = () => (
-  <Toast
-    config={LOOKS}
-    type="done"
-    position="bottom"
-    bottomOffset={useSafeAreaInsets().bottom + RAISED_BY}
-  />
-);
+const Toasts = () => {
+  const { top, bottom } = useSafeAreaInsets();
+  return (
+    <Toast
+      config={LOOKS}
+      type="done"
+      position="bottom"
+      topOffset={top + space.gap}
+      bottomOffset={bottom + RAISED_BY}
+    />
+  );
+};
 
 const styles = StyleSheet.create({
   toast: {

@@ -22,6 +22,7 @@ const RangeBar = ({ range: { low, median, high }, pin }) => {
     <Stack
       gap={10}
       accessible
+      accessible
       role="img"
       aria-label={spoken.map(([name, rent]) => `${name} ${formatRupees(rent)}`).join(', ')}
     >

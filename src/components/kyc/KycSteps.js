@@ -14,7 +14,13 @@ const DISC = 44;
 
 /** The way to a badge, of which `done` steps are behind. */
 const KycSteps = ({ done }) => (
-  <Row role="img" aria-label={`${done} of ${STEPS.length} steps done`} gap={0} align="flex-start">
+  <Row
+    accessible
+    role="img"
+    aria-label={`${done} of ${STEPS.length} steps done`}
+    gap={0}
+    align="flex-start"
+  >
     <View style={styles.line} />
     {STEPS.map(({ label, icon }, index) => (
       <Stack key={label} gap={6} grow style={styles.step}>

@@ -55,7 +55,7 @@ const RepairTimeline = ({ request }) => {
       {ORDER.slice(ORDER.indexOf(request.status) + 1).map((status) => (
         <Step
           key={status}
-          mark={<View role="img" aria-label="Still to come" style={styles.toCome} />}
+          mark={<View accessible role="img" aria-label="Still to come" style={styles.toCome} />}
           isLast={status === 'closed'}
         >
           <Text color={colors.muted}>{STATUSES[status]}</Text>

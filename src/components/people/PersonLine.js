@@ -17,7 +17,7 @@ const PersonLine = ({ person, detail, size, children }) => (
           {person?.firstName ?? 'Deleted user'}
         </Text>
         {person?.badge && (
-          <View role="img" aria-label={BADGES[person.badge.level]}>
+          <View accessible role="img" aria-label={BADGES[person.badge.level]}>
             <Icon name="check-decagram" size={16} color={tones.verified.text} />
           </View>
         )}

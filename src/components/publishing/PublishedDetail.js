@@ -1,4 +1,3 @@
-import { createURL } from 'expo-linking';
 import { StyleSheet } from 'react-native';
 import { links } from '../../../rules/links';
 import { useParts } from '../../context/parts';
@@ -27,7 +26,7 @@ import Price from './Price';
 import StatusNotice from './StatusNotice';
 
 const Loaded = ({ view, record, corner, children }) => {
-  const { shareLink } = useParts();
+  const { apiUrl, shareLink } = useParts();
   const goBack = useGoBack();
   const report = useSheet();
   const isMine = record.owner.id === useMe().id;
@@ -76,7 +75,7 @@ const Loaded = ({ view, record, corner, children }) => {
               icon="share-variant-outline"
               label="Share"
               variant="raised"
-              onPress={() => shareLink({ title, url: createURL(links[noun](record.id)) })}
+              onPress={() => shareLink({ title, origin: apiUrl, path: links[noun](record.id) })}
             />
             {!isMine && corner}
           </Row>

@@ -14,6 +14,7 @@ const ScoreRing = ({ score, size = 'lg' }) => {
   const { text, stroke = text } = tones[toneOfScore(score)];
   return (
     <View
+      accessible
       role="img"
       aria-label={score === null ? 'No Safety Score' : `Safety Score ${score} out of 100`}
       style={[styles.ring, { height: side, width: side }]}

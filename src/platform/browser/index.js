@@ -29,8 +29,8 @@ export const browserParts = {
   fileForUpload: async (uri) => (await fetch(uri)).blob(),
   // A page cannot open the browser's settings.
   openSettings: null,
-  shareLink: async ({ url }) => {
-    await navigator.clipboard.writeText(url);
+  shareLink: async ({ path }) => {
+    await navigator.clipboard.writeText(window.location.origin + path);
     toast.done('Link copied');
   },
 };

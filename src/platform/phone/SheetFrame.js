@@ -1,6 +1,6 @@
 import { BottomSheetBackdrop, BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useEffect, useEffectEvent, useRef } from 'react';
-import { BackHandler } from 'react-native';
+import { BackHandler, Keyboard } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radius, space } from '../../theme';
 
@@ -20,6 +20,8 @@ const SheetFrame = ({ isOpen, onClose, isTall = false, children }) => {
     if (!isOpen) return undefined;
     const modal = sheet;
     isPresented.current = true;
+    // A sheet rises only for its own inputs. The keyboard of a form behind it would cover it.
+    Keyboard.dismiss();
     modal.current.present();
     const backButton = BackHandler.addEventListener('hardwareBackPress', () => {
       close();

@@ -26,5 +26,6 @@ export const phoneParts = {
   staffScreens: [],
   fileForUpload: async (uri) => ({ uri, name: 'photo.jpg', type: 'image/jpeg' }),
   openSettings: () => Linking.openSettings(),
-  shareLink: ({ title, url }) => Share.share({ title, message: `${title}\n${url}` }),
+  shareLink: ({ title, origin, path }) =>
+    Share.share({ title, message: `${title}\n${origin}${path}` }),
 };

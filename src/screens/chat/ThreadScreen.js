@@ -1,5 +1,4 @@
 import { StyleSheet } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { otherName } from '../../../rules/chat';
 import { BADGES } from '../../../rules/kyc';
 import ClosedNotice from '../../components/chat/ClosedNotice';
@@ -9,11 +8,11 @@ import SenderWarning from '../../components/chat/SenderWarning';
 import ThreadMenu from '../../components/chat/ThreadMenu';
 import ThreadMessages from '../../components/chat/ThreadMessages';
 import ThreadReporting from '../../components/chat/ThreadReporting';
+import AboveKeyboard from '../../components/common/AboveKeyboard';
 import QueryView, { isGone } from '../../components/common/QueryView';
 import Screen from '../../components/common/Screen';
 import Stack from '../../components/common/Stack';
 import Avatar from '../../components/people/Avatar';
-import { useParts } from '../../context/parts';
 import { useThread } from '../../hooks/chat';
 
 const standingOf = ({ other, closedReason, isOtherInRegister }) => {
@@ -23,8 +22,6 @@ const standingOf = ({ other, closedReason, isOtherInRegister }) => {
 };
 
 const ThreadScreen = ({ route }) => {
-  const { KeyboardAvoidingView } = useParts();
-  const insets = useSafeAreaInsets();
   const query = useThread(route.params.id);
   const thread = query.data;
 
@@ -37,13 +34,7 @@ const ThreadScreen = ({ route }) => {
   }
 
   return (
-    <KeyboardAvoidingView
-      key={thread.id}
-      behavior="padding"
-      // The keyboard covers the home bar, so the room that the footer keeps for it goes under too.
-      keyboardVerticalOffset={-insets.bottom}
-      style={styles.fill}
-    >
+    <AboveKeyboard key={thread.id}>
       <ThreadReporting threadId={thread.id}>
         <Screen
           title={otherName(thread)}
@@ -67,12 +58,11 @@ const ThreadScreen = ({ route }) => {
           <ThreadMessages thread={thread} />
         </Screen>
       </ThreadReporting>
-    </KeyboardAvoidingView>
+    </AboveKeyboard>
   );
 };
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
   avatar: { marginRight: 6 },
 });
 

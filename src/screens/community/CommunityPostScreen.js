@@ -1,5 +1,6 @@
 import { useRef } from 'react';
 import { StyleSheet } from 'react-native';
+import AboveKeyboard from '../../components/common/AboveKeyboard';
 import Card from '../../components/common/Card';
 import Notice from '../../components/common/Notice';
 import PagedList from '../../components/common/PagedList';
@@ -12,7 +13,6 @@ import Text from '../../components/common/Text';
 import Byline from '../../components/community/Byline';
 import CommentForm from '../../components/community/CommentForm';
 import PostCard from '../../components/community/PostCard';
-import { useParts } from '../../context/parts';
 import { useComments, usePost, useRefreshCommunity, useRemoveComment } from '../../hooks/community';
 import { useGoBack } from '../../hooks/navigation';
 
@@ -43,7 +43,6 @@ const WhyHidden = ({ reason }) =>
 
 const CommunityPostScreen = ({ route, navigation }) => {
   const { id } = route.params;
-  const { KeyboardAvoidingView } = useParts();
   const goBack = useGoBack();
   const query = usePost(id);
   const comments = useComments(id);
@@ -71,7 +70,7 @@ const CommunityPostScreen = ({ route, navigation }) => {
   const showNewest = () => list.current?.scrollToEnd();
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+    <AboveKeyboard>
       <Screen
         title="Post"
         footer={
@@ -101,12 +100,11 @@ const CommunityPostScreen = ({ route, navigation }) => {
           }}
         />
       </Screen>
-    </KeyboardAvoidingView>
+    </AboveKeyboard>
   );
 };
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
   comment: { gap: 4, paddingTop: 8 },
 });
 

@@ -27,11 +27,7 @@ const RequestForm = ({ homes, propertyId, onDone }) => {
   const [urgency, chosenId] = form.watch(['urgency', 'propertyId']);
 
   return (
-    <Screen
-      title={TITLE}
-      subtitle={names[chosenId]}
-      footer={<SubmitButton form={form} title="Send request" />}
-    >
+    <Screen title={TITLE} subtitle={names[chosenId]}>
       <Scroller>
         <DraftNotice form={form} />
         {chosenId !== home?.id && (
@@ -73,6 +69,7 @@ const RequestForm = ({ homes, propertyId, onDone }) => {
           max={MAX_REQUEST_PHOTOS}
           optional
         />
+        <SubmitButton form={form} title="Send request" />
       </Scroller>
     </Screen>
   );

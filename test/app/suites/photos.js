@@ -96,7 +96,7 @@ export const describePhotos = (stage) => {
     Picker.requestCameraPermissionsAsync.mockResolvedValueOnce({ granted: true });
     Picker.launchCameraAsync.mockReturnValueOnce(new Promise(() => {}));
     await stage.open('new-item');
-    await type('Title', 'Cane chair');
+    await type('What is it?', 'Cane chair');
     await addPhoto('Take a photo');
     await waitFor(() => expect(Picker.launchCameraAsync).toHaveBeenCalled());
     await kill();

@@ -1,6 +1,13 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import NetInfo from '@react-native-community/netinfo';
-import { cleanup, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import {
+  cleanup,
+  configure,
+  fireEvent,
+  render,
+  screen,
+  waitFor,
+} from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import App from '../../../src/App';
 import { phoneParts } from '../../../src/platform/phone';
@@ -68,8 +75,7 @@ const named = (name) => [
 ];
 
 /** The topmost text, typed value or label of that name, once there is one. */
-export const see = (name) =>
-  waitFor(() => named(name).at(-1) ?? screen.getByText(name));
+export const see = (name) => waitFor(() => named(name).at(-1) ?? screen.getByText(name));
 
 export const tap = async (name) => fireEvent.press(await see(name));
 
