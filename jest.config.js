@@ -15,6 +15,10 @@ const projectFrom = ({ watchPlugins, ...preset }) => {
   return {
     ...preset,
     transform: { ...preset.transform, [SCRIPTS]: [babel, { ...options, plugins }] },
+    // The real bottom sheet runs, so its worklets must be compiled too.
+    transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
+      pattern.replace('|expo|', '|expo|@gorhom|'),
+    ),
     testMatch: ['<rootDir>/test/app/**/*.test.js'],
     setupFiles: [...preset.setupFiles, '<rootDir>/test/app/support/nativeModules.js'],
     resolver: 'react-native-worklets/jest/resolver',

@@ -11,6 +11,8 @@ const stage = {
 };
 
 beforeAll(async () => {
+  // A real server answers when it likes, so React must not expect each update inside `act`.
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   stage.server = await startServer();
   stage.town = await stage.server.ask('fillTown');
 });

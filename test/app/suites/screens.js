@@ -1,16 +1,15 @@
 import { getPathFromState } from '@react-navigation/native';
-import { waitFor } from '@testing-library/react-native';
-import { SCREENS } from '../../../src/navigation/screens';
+import { PATHS } from '../../../rules/links';
 import { TABS } from '../../../src/navigation/Tabs';
 import { http } from '../../../src/services/http';
 import { loaded, see, tap, type } from '../support/device';
 import { nativeFaults } from '../support/nativeFaults';
 import { TOUR } from '../support/tour';
 
-const PATHS = Object.fromEntries([...TABS, ...SCREENS].map(({ name, path }) => [name, path]));
+const LINKS = { ...Object.fromEntries(TABS.map(({ name, path }) => [name, path])), ...PATHS };
 
 const linkTo = (name, params) =>
-  getPathFromState({ routes: [{ name, params }] }, { screens: PATHS }).slice(1);
+  getPathFromState({ routes: [{ name, params }] }, { screens: LINKS }).slice(1);
 
 const seeSound = async (content) => {
   await see(content);
@@ -20,7 +19,7 @@ const seeSound = async (content) => {
 
 export const describeScreens = (stage) => {
   test('support/tour.js has a row for each screen in the navigator', () => {
-    expect(Object.keys(TOUR).sort()).toEqual(Object.keys(PATHS).sort());
+    expect(Object.keys(TOUR).sort()).toEqual(Object.keys(LINKS).sort());
   });
 
   test.each(Object.entries(TOUR))('%s opens from its link', async (name, row) => {
@@ -39,7 +38,7 @@ export const describeScreens = (stage) => {
     await type('Mobile number', phone);
     await tap('Get code');
     await seeSound('Enter the code');
-    const { code } = await waitFor(() => http.get('/dev/sms', { params: { phone } }));
+    const { code } = await http.get('/dev/sms', { params: { phone } });
     await type(/digit code/, code);
     await tap('Sign in');
     await seeSound('Welcome to Pakka');

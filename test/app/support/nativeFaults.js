@@ -28,4 +28,8 @@ const faultsIn = (view) => {
   ];
 };
 
-export const nativeFaults = () => [screen.toJSON()].flat().flatMap(faultsIn);
+const roots = () => [screen.toJSON() ?? []].flat();
+
+export const wordsOnScreen = () => roots().map(wordsIn).join(' ').replace(/\s+/g, ' ');
+
+export const nativeFaults = () => roots().flatMap(faultsIn);

@@ -19,7 +19,7 @@ const fillTown = async (server) => {
   const rajesh = await server.landlord('Rajesh Kulkarni');
   const bala = await server.signUp('Bala Menon');
   const moderator = await server.moderator();
-  const [{ lat, lon }] = await ok(asha.get('/areas/cities?q=Pune'));
+  const [{ lat, lon }] = (await ok(asha.get('/areas/cities?q=Pune'))).items;
   const place = { areaName: 'Kasba Peth, Pune', lat, lon };
   const areaKey = areaKeyOf(place);
 
@@ -53,6 +53,7 @@ const fillTown = async (server) => {
     fridge: await postItem(server, rajesh, place),
     ownTable: await postItem(server, asha, { ...place, title: 'Teak table' }),
     ownProperty: await addProperty(asha, 'Flat 7, Gulmohar, Baner, Pune 411045'),
+    search: await ok(asha.post('/me/searches', { kind: 'rental' })),
     repair: await ok(fileRequest(asha, home)),
     fraudReport: await confirmFraud(server, { by: asha, phone: '+919800000001' }),
     agreement: await ok(asha.post('/agreements', await ok(asha.post('/ai/agreement', TERMS)))),
@@ -64,6 +65,13 @@ const ERRANDS = {
   newMember: async (server) => signInOf(await server.signUp('Chitra Sen')),
 };
 
-process.on('message', async (errand) => process.send(await ERRANDS[errand](await starting)));
+process.on('message', async (errand) => {
+  try {
+    process.send(await ERRANDS[errand](await starting));
+  } catch (error) {
+    console.error(error);
+    process.disconnect();
+  }
+});
 process.once('disconnect', async () => (await starting).stop());
 process.send((await starting).url);

@@ -34,6 +34,12 @@ export const TOUR = {
   MyListings: { shows: /₹31,000/ },
   PropertyCheck: { params: ({ ownFlat }) => ({ id: ownFlat.id }), shows: /as on the document/ },
   Saved: { shows: /₹25,000/ },
+  SideBySide: {
+    params: ({ flat, ownFlat }) => ({ ids: `${flat.id},${ownFlat.id}` }),
+    shows: /₹31,000/,
+  },
+  MySearches: { shows: /We tell you once/ },
+  SearchMatches: { params: ({ search }) => ({ id: search.id }), shows: /₹25,000/ },
   Item: { params: ({ fridge }) => ({ id: fridge.id }), shows: /Samsung/ },
   NewItem: { shows: 'Add photo' },
   EditItem: { params: ({ ownTable }) => ({ id: ownTable.id }), shows: 'Teak table' },
