@@ -15,10 +15,14 @@ const projectFrom = ({ watchPlugins, ...preset }) => {
   return {
     ...preset,
     transform: { ...preset.transform, [SCRIPTS]: [babel, { ...options, plugins }] },
-    // The real bottom sheet runs, so its worklets must be compiled too.
+    // The real bottom sheet runs, compiled from its source as Metro compiles it.
     transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
       pattern.replace('|expo|', '|expo|@gorhom|'),
     ),
+    moduleNameMapper: {
+      ...preset.moduleNameMapper,
+      '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
+    },
     testMatch: ['<rootDir>/test/app/**/*.test.js'],
     setupFiles: [...preset.setupFiles, '<rootDir>/test/app/support/nativeModules.js'],
     resolver: 'react-native-worklets/jest/resolver',

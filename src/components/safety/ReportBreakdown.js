@@ -10,6 +10,7 @@ import Text from '../common/Text';
 import { CATEGORY_ICONS, TIME_ICONS } from './looks';
 
 const spokenAs = (label, count) => ({
+  accessible: true,
   role: 'img',
   'aria-label': `${label}: ${counted(count, 'report')}`,
 });

@@ -1,6 +1,7 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { FlashList } from '@shopify/flash-list';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import * as Location from 'expo-location';
 import { AccessibilityInfo, BackHandler, Keyboard, Platform, Share, StatusBar } from 'react-native';
 import Toast from 'react-native-toast-message';
@@ -13,7 +14,7 @@ import { useDrafts } from '../../../src/stores/drafts';
 import { toast } from '../../../src/utils/toast';
 import { see, tap } from '../support/device';
 
-const propsWith = (name) => screen.UNSAFE_root.findAll(({ props }) => name in props).at(-1).props;
+const topList = () => screen.UNSAFE_getAllByType(FlashList).at(-1).props;
 
 const pickDate = Platform.select({
   android: async (date) =>
@@ -79,18 +80,19 @@ export const describeDevice = (stage) => {
 
   test('an ad is never recycled as a post', async () => {
     await stage.open('');
-    const { data, getItemType } = propsWith('getItemType');
+    await see(/No water on Thursday/);
+    const { data, getItemType } = topList();
     expect(data.map(getItemType).slice(7)).toEqual(['item', 'ad', 'item']);
   });
 
   test('a chat is drawn from its end, and rises with the keyboard', async () => {
     await stage.open(`chat/${stage.town.thread.id}`);
-    expect(propsWith('onStartReached').maintainVisibleContentPosition).toMatchObject({
+    await see('Block or report');
+    expect(topList().maintainVisibleContentPosition).toMatchObject({
       startRenderingFromBottom: true,
     });
-    expect(screen.UNSAFE_getByProps({ behavior: 'padding' })).toContainElement(
-      await see('Message'),
-    );
+    const lifted = within(screen.UNSAFE_getByProps({ behavior: 'padding' }));
+    expect(lifted.getByLabelText('Message')).toBeOnTheScreen();
   });
 
   test('a sheet puts the keyboard away, has inputs that it can lift, and closes on Back', async () => {
@@ -124,6 +126,7 @@ export const describeDevice = (stage) => {
   test('the status bar is light over Home, and dark once Home is covered', async () => {
     const barStyle = () => screen.UNSAFE_getAllByType(StatusBar).at(-1).props.barStyle;
     await stage.open('');
+    await see('Community');
     expect(barStyle()).toBe('light-content');
     await tap('Community');
     await see('Back');

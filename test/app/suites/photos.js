@@ -122,6 +122,7 @@ export const describePhotos = (stage) => {
   });
 
   test('a private photo is a file only while it is shown full screen', async () => {
+    jest.spyOn(Image, 'getSizeWithHeaders').mockImplementation(() => {});
     const onClose = jest.fn();
     const uris = [`data:image/jpeg;base64,${btoa('a leak')}`, undefined];
     render(<PhotoViewer uris={uris} index={0} onClose={onClose} />);

@@ -50,6 +50,7 @@ export const TOUR = {
     taps: [
       ['Block or report', 'This chat'],
       ['Block', 'Cancel'],
+      ['Cancel', /Come and see it/],
     ],
   },
 
