@@ -30,6 +30,8 @@ const projectFrom = ({ watchPlugins, ...preset }) => {
 };
 
 export default {
+  // One for each platform.
+  maxWorkers: 2,
   testTimeout: 120_000,
   projects: [getIOSPreset(), getAndroidPreset()].map(projectFrom),
 };

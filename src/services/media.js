@@ -25,6 +25,6 @@ export const mediaApi = {
     return url;
   },
 
-  /** A private picture as a data: address, so that it is never written to the device. */
+  /** A private picture as a data: address, so that no image cache keeps it on the device. */
   readPrivate: async (url) => toDataUri(await http.get(url, { responseType: 'blob' })),
 };

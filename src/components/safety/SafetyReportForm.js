@@ -18,9 +18,13 @@ const THANKS = {
   hidden: 'Filed. You report here often, so a moderator will read it first.',
 };
 
-const SEVERITY_ICONS = Object.fromEntries(
-  Object.keys(SEVERITIES).map((level) => [level, `numeric-${level}-circle`]),
-);
+const SEVERITY_ICONS = {
+  1: 'numeric-1-circle',
+  2: 'numeric-2-circle',
+  3: 'numeric-3-circle',
+  4: 'numeric-4-circle',
+  5: 'numeric-5-circle',
+};
 
 const callEmergency = () =>
   openURL('tel:112').catch(() => toast.failed({ message: 'Dial 112 from a phone.' }));
