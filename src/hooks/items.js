@@ -2,5 +2,3 @@ import { itemLifecycle } from '../../rules/items';
 import { createPublishingHooks } from './publishing';
 
 export const itemHooks = createPublishingHooks('items', itemLifecycle);
-
-export const useItem = itemHooks.useOne;

@@ -5,6 +5,8 @@ import { PATHS } from '../../rules/links';
 import { useParts } from '../context/parts';
 import { useChatSync } from '../hooks/chatSync';
 import { useLiveConnection } from '../hooks/live';
+import { withdrawQuestion } from '../stores/confirmation';
+import { useSession } from '../stores/session';
 import { colors } from '../theme';
 import LaterScreen, { useLaterScreens } from './LaterScreen';
 import Tabs, { TABS } from './Tabs';
@@ -15,6 +17,8 @@ const THEME = {
   ...DefaultTheme,
   colors: { ...DefaultTheme.colors, background: colors.border, primary: colors.action },
 };
+// A phone goes on reporting the link that started the app, which was the last person's.
+const AT_HOME = { routes: [{ name: 'Tabs' }] };
 const TITLE = { formatter: () => 'Pakka' };
 
 const ABOVE_TABS = Object.entries(PATHS).map(([name, path]) => ({
@@ -28,6 +32,7 @@ const pathsOf = (screens) => Object.fromEntries(screens.map(({ name, path }) => 
 const RootNavigator = () => {
   const { apiUrl, staffScreens } = useParts();
   const screens = [...ABOVE_TABS, ...staffScreens];
+  const startsAtHome = useSession((state) => state.startsAtHome);
   useLiveConnection();
   useChatSync();
   useLaterScreens();
@@ -41,7 +46,13 @@ const RootNavigator = () => {
   };
 
   return (
-    <NavigationContainer linking={linking} theme={THEME} documentTitle={TITLE}>
+    <NavigationContainer
+      linking={linking}
+      theme={THEME}
+      documentTitle={TITLE}
+      initialState={startsAtHome ? AT_HOME : undefined}
+      onStateChange={withdrawQuestion}
+    >
       <Navigator screenOptions={{ headerShown: false }}>
         <Screen name="Tabs" component={Tabs} />
         {screens.map(({ name, component }) => (

@@ -6,6 +6,7 @@ import { watchNetwork } from './network';
 import { ME, queryClient, restoreCache } from './queryCache';
 
 let vault;
+let addressBar;
 let stopStoringCache;
 
 const enter = async (signIn, user) => {
@@ -31,8 +32,8 @@ const keepTokens = (tokens) => {
 
 export const session = {
   /** Picks up where the last run stopped. It needs no network. */
-  resume: async ({ apiUrl, tokenVault }) => {
-    vault = tokenVault;
+  resume: async ({ apiUrl, ...parts }) => {
+    ({ tokenVault: vault, addressBar } = parts);
     http.defaults.baseURL = apiUrl;
     listenForTokens({ onRenewed: keepTokens, onExpired: leave });
     watchNetwork(apiUrl);
@@ -56,8 +57,10 @@ export const session = {
     await session.forget();
   },
 
-  /** Leaves nothing of the person on this device. */
+  /** Leaves nothing of the person on this device, not even the screen that they were on. */
   forget: async () => {
+    addressBar?.clear();
+    useSession.setState({ startsAtHome: true });
     await leave();
     await eraseOthersData();
   },

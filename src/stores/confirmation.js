@@ -11,3 +11,6 @@ export const confirm = (question) =>
     };
     useConfirmation.setState({ isOpen: true, question, answer });
   });
+
+/** A question belongs to the screen that asked it, which a link or the browser's Back can close. */
+export const withdrawQuestion = () => useConfirmation.getState().answer?.(false);

@@ -42,7 +42,7 @@ const face = (fontFamily, fontSize, lineHeight, color) => ({
   color,
 });
 
-export const textStyles = {
+export const lettering = {
   hero: { ...face(fonts.extraBold, 28, 35, colors.ink), letterSpacing: -0.5 },
   title: { ...face(fonts.extraBold, 22, 29, colors.ink), letterSpacing: -0.3 },
   price: { ...face(fonts.extraBold, 21, 27, colors.action), letterSpacing: -0.3 },

@@ -1,6 +1,6 @@
 import { ok } from '../support/client.js';
 import { expect, test } from './support/fixtures.js';
-import { setUpProfile } from './support/journeys.js';
+import { setUpProfile, signIn } from './support/journeys.js';
 import { checkScreen } from './support/screens.js';
 import { choose, field, fill, pickArea, see, tap } from './support/steps.js';
 
@@ -58,9 +58,16 @@ test('a profile is edited, and signing out clears the device', async ({ server, 
   await tap(page, 'Sign out');
   expect(await ok(asha.get('/me'))).toMatchObject({ city: 'Bengaluru', habits: { food: 'veg' } });
 
+  await checkScreen(page, 'confirm');
   await tap(page, 'Yes, sign out');
   await see(page, 'Sign in or join');
   await expect
     .poll(() => page.evaluate(() => JSON.stringify([localStorage, sessionStorage])))
     .not.toContain(asha.id);
+
+  await test.step('the next person starts at Home', async () => {
+    await expect(page).toHaveURL(`${server.url}/`);
+    await signIn(page, '+919822012345', server.sms.lastCodeFor);
+    await setUpProfile(page, 'Dev Patil');
+  });
 });

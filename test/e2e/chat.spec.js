@@ -54,6 +54,7 @@ test('acceptance 9: two people chat, and the one who is then blocked cannot send
   await checkScreen(asha, 'chat');
 
   await tap(rajesh, 'Block or report');
+  await checkScreen(rajesh, 'chat-menu');
   await tap(rajesh, /^Report/);
   await choose(rajesh, 'Spam');
   await tap(rajesh, 'Send report');

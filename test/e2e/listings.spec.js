@@ -2,7 +2,7 @@ import { ok } from '../support/client.js';
 import { postListing } from '../support/listings.js';
 import { expect, test } from './support/fixtures.js';
 import { fillRental, rooms } from './support/journeys.js';
-import { checkScreen } from './support/screens.js';
+import { checkScreen, checkSheet } from './support/screens.js';
 import { addPhotos, field, fill, see, tap } from './support/steps.js';
 
 const listingsOf = async (person) => (await ok(person.get('/me/listings'))).items;
@@ -103,6 +103,8 @@ test('an owner reads why a listing was refused, corrects it, pauses it and delet
   await tap(page, /2 BHK in Kharadi/, 'link');
   await tap(page, 'Edit');
   await fill(page, { Description: 'A quiet flat on the third floor.' });
+  await checkScreen(page, 'edit-listing');
+  await checkSheet(page, 'Add photo', 'photo-source');
   await tap(page, 'Save changes');
   await see(page, 'People nearby can find it');
   await tap(page, 'Pause');

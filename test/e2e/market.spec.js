@@ -2,7 +2,7 @@ import { drawItem } from '../../dev/art/index.js';
 import { ok } from '../support/client.js';
 import { itemBody, postItem } from '../support/items.js';
 import { expect, test } from './support/fixtures.js';
-import { checkScreen } from './support/screens.js';
+import { checkScreen, checkSheet } from './support/screens.js';
 import { addPhotos, choose, field, fill, pickArea, see, seeNo, tap } from './support/steps.js';
 
 const MARKET = '/search?segment=market';
@@ -22,12 +22,14 @@ test('a fridge is posted, found, asked about and sold', async ({ server, openApp
 
   await tap(ira, 'Edit');
   await fill(ira, { Price: '9k' });
+  await checkScreen(ira, 'edit-item');
   await tap(ira, 'Save changes');
   await see(ira, '₹9,000');
   await server.jobsDone();
 
   const sam = await openApp(await server.signUp('Sam Dsouza'), MARKET);
   await see(sam, 'Teak sofa');
+  await checkSheet(sam, 'Filters', 'market-filters');
   await fill(sam, { 'Search the market': 'फ्रिज' });
   await seeNo(sam, 'Teak sofa');
   await see(sam, '₹9,000');
@@ -46,6 +48,10 @@ test('a fridge is posted, found, asked about and sold', async ({ server, openApp
   await tap(ira, 'Back');
   await tap(ira, 'Chats, 1 unread', 'tab');
   await see(ira, 'I can collect it on Sunday.');
+  await tap(ira, 'Profile', 'tab');
+  await tap(ira, 'My items');
+  await see(ira, /^Sold$/);
+  await checkScreen(ira, 'my-items');
 
   await sam.goto(server.url + MARKET);
   await see(sam, 'Teak sofa');

@@ -2,7 +2,7 @@ import sharp from 'sharp';
 import { postListing } from '../support/listings.js';
 import { expect, test } from './support/fixtures.js';
 import { rooms } from './support/journeys.js';
-import { checkScreen } from './support/screens.js';
+import { checkScreen, checkSheet } from './support/screens.js';
 import { choose, fill, pickArea, see, seeNo, shown, tap } from './support/steps.js';
 
 const roomPhotoOf = async (owner, seed) =>
@@ -36,6 +36,7 @@ test('a seeker filters, sorts, pages, saves and shares', async ({ server, openAp
   const page = await openApp(await server.signUp('Asha Rao'), '/', { permissions });
   await pickArea(page, /^Where do you want/, 'khar', 'Kharadi');
   await tap(page, 'Newest first');
+  await checkScreen(page, 'sort');
   await tap(page, 'Lowest rent');
   await expect(page.getByRole('link').first()).toContainText('₹20,000');
   await checkScreen(page, 'search');
@@ -61,6 +62,8 @@ test('a seeker filters, sorts, pages, saves and shares', async ({ server, openAp
   await tap(page, /3\+ BHK in Kharadi/, 'link');
   await see(page, 'Leela');
   await checkScreen(page, 'listing');
+  await checkSheet(page, 'Open photo 1', 'photo-viewer');
+  await checkSheet(page, 'Report this listing', 'report');
 
   await tap(page, 'Share');
   expect(await page.evaluate(() => navigator.clipboard.readText())).toBe(page.url());
@@ -108,4 +111,32 @@ test('a list that fails to load says so, and never "nothing found"', async ({
   await page.unrouteAll();
   await tap(page, 'Retry');
   await see(page, '2 BHK in Kharadi');
+});
+
+test('Back leads Home from a bad link, and leaves no sheet behind', async ({ server, openApp }) => {
+  const { id } = await postListing(server, await server.landlord('Vikram Joshi'));
+  const page = await openApp(await server.signUp('Asha Rao'), '/no/such/page');
+  const seeHome = () => expect(page.getByRole('button', { name: /^Where do you/ })).toBeVisible();
+
+  for (const [tab, opener] of [
+    ['Search', 'Filters'],
+    ['Profile', 'Sign out'],
+  ]) {
+    await tap(page, tab, 'tab');
+    await tap(page, opener);
+    await expect(page.getByRole('dialog')).toBeVisible();
+    await page.goBack();
+    await expect(page.getByRole('dialog')).toHaveCount(0);
+    await seeHome();
+  }
+
+  for (const [path, words] of [
+    ['/listing/not-an-id', 'This is no longer available'],
+    [`/listing/${id}/edit`, 'This listing is not yours'],
+  ]) {
+    await page.goto(server.url + path);
+    await see(page, words);
+    await tap(page, 'Back');
+    await seeHome();
+  }
 });

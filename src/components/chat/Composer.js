@@ -5,7 +5,7 @@ import { queueMessage, useMessageDraft } from '../../hooks/chatMessages';
 import { usePhotoPicker } from '../../hooks/media';
 import { useIsOnline } from '../../hooks/network';
 import { useSheet } from '../../hooks/sheet';
-import { colors, space, textStyles } from '../../theme';
+import { colors, space, lettering } from '../../theme';
 import { toast } from '../../utils/toast';
 import IconButton from '../common/IconButton';
 import Row from '../common/Row';
@@ -94,7 +94,7 @@ const styles = StyleSheet.create({
   input: {
     // A phone's field grows with its text by itself. A browser's needs this.
     fieldSizing: 'content',
-    lineHeight: textStyles.body.lineHeight,
+    lineHeight: lettering.body.lineHeight,
     maxHeight: 3 * space.touch,
     minHeight: space.touch,
     paddingVertical: 11,

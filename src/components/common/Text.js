@@ -1,10 +1,10 @@
 import { Text as NativeText } from 'react-native';
-import { textStyles } from '../../theme';
+import { lettering } from '../../theme';
 
 const Text = ({ variant = 'body', color, align, style, ...props }) => (
   <NativeText
     maxFontSizeMultiplier={2}
-    style={[textStyles[variant], color && { color }, align && { textAlign: align }, style]}
+    style={[lettering[variant], color && { color }, align && { textAlign: align }, style]}
     {...props}
   />
 );

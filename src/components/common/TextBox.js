@@ -1,7 +1,7 @@
 import { useContext, useState } from 'react';
 import { StyleSheet, TextInput } from 'react-native';
 import { useParts } from '../../context/parts';
-import { colors, radius, textStyles } from '../../theme';
+import { colors, radius, lettering } from '../../theme';
 import Icon from './Icon';
 import Row from './Row';
 import { InSheetContext } from './Sheet';
@@ -50,7 +50,7 @@ export const boxStyles = StyleSheet.create({
   focused: { borderColor: colors.action, boxShadow: `0 0 0 2px ${colors.brandSoft}` },
   wrong: { borderColor: colors.danger },
   input: {
-    ...textStyles.input,
+    ...lettering.input,
     flex: 1,
     justifyContent: 'center',
     minHeight: 48,

@@ -18,7 +18,7 @@ import { session } from '../../services/session';
 import { confirm } from '../../stores/confirmation';
 import { colors } from '../../theme';
 
-const STAFF = [{ icon: 'gavel', title: "Moderators' desk", route: 'Desk' }];
+const MODERATING = [{ icon: 'gavel', title: "Moderators' desk", route: 'Desk' }];
 
 const ACTIVITY = [
   { icon: 'home-city-outline', title: 'My listings', route: 'MyListings' },
@@ -71,7 +71,7 @@ const MeScreen = ({ navigation }) => {
         </Row>
         <KycCard />
         <InviteCards />
-        {me.isModerator && hasDesk && <RouteMenu title="Staff" rows={STAFF} />}
+        {me.isModerator && hasDesk && <RouteMenu title="Staff" rows={MODERATING} />}
         <RouteMenu title="Your activity" rows={ACTIVITY} />
         <RouteMenu title="Your tenancies" rows={TENANCY} />
         <RouteMenu title="Account" rows={ACCOUNT} />

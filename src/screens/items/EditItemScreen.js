@@ -1,15 +1,11 @@
-import QueryView from '../../components/common/QueryView';
-import Screen from '../../components/common/Screen';
-import Scroller from '../../components/common/Scroller';
 import ItemForm from '../../components/items/ItemForm';
-import { useItem } from '../../hooks/items';
+import { itemView } from '../../components/items/itemView';
+import EditPage from '../../components/publishing/EditPage';
 
 const EditItemScreen = ({ route }) => (
-  <Screen title="Edit item">
-    <Scroller>
-      <QueryView query={useItem(route.params.id)}>{(item) => <ItemForm item={item} />}</QueryView>
-    </Scroller>
-  </Screen>
+  <EditPage view={itemView} id={route.params.id}>
+    {(item) => <ItemForm item={item} />}
+  </EditPage>
 );
 
 export default EditItemScreen;

@@ -1,17 +1,11 @@
-import QueryView from '../../components/common/QueryView';
-import Screen from '../../components/common/Screen';
-import Scroller from '../../components/common/Scroller';
 import ListingForm from '../../components/listings/ListingForm';
-import { useListing } from '../../hooks/listings';
+import { listingView } from '../../components/listings/listingView';
+import EditPage from '../../components/publishing/EditPage';
 
 const EditListingScreen = ({ route }) => (
-  <Screen title="Edit listing">
-    <Scroller>
-      <QueryView query={useListing(route.params.id)}>
-        {(listing) => <ListingForm listing={listing} />}
-      </QueryView>
-    </Scroller>
-  </Screen>
+  <EditPage view={listingView} id={route.params.id}>
+    {(listing) => <ListingForm listing={listing} />}
+  </EditPage>
 );
 
 export default EditListingScreen;

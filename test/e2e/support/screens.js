@@ -1,5 +1,6 @@
 import AxeBuilder from '@axe-core/playwright';
 import { expect } from '@playwright/test';
+import { tap } from './steps.js';
 
 /**
  * Fails on anything serious that axe finds on the page. If SCREENSHOTS names a folder, a picture
@@ -21,4 +22,12 @@ export const checkScreen = async (page, name) => {
       nodes.map(({ html, failureSummary }) => `${id}: ${html.slice(0, 300)}\n${failureSummary}`),
     );
   expect.soft(serious, `accessibility of ${name}`).toEqual([]);
+};
+
+/** Opens a sheet with the button named `opener`, checks it, and closes it. */
+export const checkSheet = async (page, opener, name) => {
+  await tap(page, opener);
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await checkScreen(page, name);
+  await tap(page, 'Close');
 };
