@@ -27,7 +27,16 @@ const ABOVE_TABS = Object.entries(PATHS).map(([name, path]) => ({
   component: LaterScreen,
 }));
 
-const pathsOf = (screens) => Object.fromEntries(screens.map(({ name, path }) => [name, path]));
+// These go into the paths of calls, where a link's "../me" would fetch some other record.
+const parse = Object.fromEntries(
+  ['id', 'ids', 'entryId', 'listingId', 'areaKey'].map((name) => [
+    name,
+    (value) => value.replace(/[^\w,]/g, '-'),
+  ]),
+);
+
+const pathsOf = (screens) =>
+  Object.fromEntries(screens.map(({ name, path }) => [name, { path, parse }]));
 
 const RootNavigator = () => {
   const { apiUrl, staffScreens } = useParts();

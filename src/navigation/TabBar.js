@@ -9,6 +9,12 @@ import { colors, column, radius } from '../theme';
 const TabBar = ({ tabs, state, navigation, insets }) => {
   const unread = useUnreadTotal();
 
+  const open = ({ key, name }) => {
+    // The list of a tab that is already open hears this, and goes to its top.
+    navigation.emit({ type: 'tabPress', target: key, canPreventDefault: true });
+    navigation.navigate(name, undefined, { merge: true });
+  };
+
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
       {tabs.map(({ name, title = name, icon }, index) => {
@@ -21,7 +27,7 @@ const TabBar = ({ tabs, state, navigation, insets }) => {
             role="tab"
             aria-selected={isOpen}
             aria-label={count > 0 ? `${title}, ${count} unread` : title}
-            onPress={() => navigation.navigate(name, undefined, { merge: true })}
+            onPress={() => open(state.routes[index])}
             style={styles.tab}
           >
             <View style={[styles.mark, isOpen && styles.openMark]}>

@@ -6,8 +6,8 @@ import { MINUTE } from '../../rules/time';
 /** "5 Mar 2027", from a calendar date or a time. */
 export const formatDate = (iso) => format(parseISO(iso), 'd MMM yyyy');
 
-/** "March 2027", from "2027-03". */
-export const formatMonth = (iso) => format(parseISO(iso), 'MMMM yyyy');
+/** "Mar 2027", from "2027-03". */
+export const formatMonth = (iso) => format(parseISO(iso), 'MMM yyyy');
 
 /** YYYY-MM-DD from a Date's local fields. Its UTC fields are a day behind in India until 05:30. */
 export const toCalendarDate = (date) => format(date, 'yyyy-MM-dd');

@@ -14,6 +14,7 @@ test('acceptance 1: a rental by an unverified user leads to KYC and is not publi
   const vikram = await server.signUp('Vikram Joshi');
   const page = await openApp(vikram, '/new-listing');
   await fillRental(page);
+  await see(page, 'Verification comes next.');
   await checkScreen(page, 'new-listing');
   await tap(page, 'Submit');
 

@@ -47,6 +47,8 @@ test('a seeker filters, sorts, pages, saves and shares', async ({ server, openAp
     await expect(shown(page, '₹43,000')).toBeInViewport({ timeout: 300 });
   }).toPass({ intervals: [50] });
 
+  await tap(page, 'Search', 'tab');
+  await expect(shown(page, '₹20,000')).toBeInViewport();
   await tap(page, 'Filters');
   await choose(page, '3+ BHK');
   await fill(page, { 'Lowest rent': '50k', 'Highest rent': '45,000' });
@@ -131,7 +133,7 @@ test('Back leads Home from a bad link, and leaves no sheet behind', async ({ ser
   }
 
   for (const [path, words] of [
-    ['/listing/not-an-id', 'This is no longer available'],
+    ['/listing/..%2Fme', 'This is no longer available'],
     [`/listing/${id}/edit`, 'This listing is not yours'],
   ]) {
     await page.goto(server.url + path);

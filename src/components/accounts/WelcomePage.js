@@ -17,7 +17,7 @@ const WelcomePage = ({ promise, title, lead, children }) => (
       <Hero style={promise && styles.tall}>
         <Logo />
         {promise && (
-          <Text variant="title" color={colors.white}>
+          <Text variant="title" color={colors.white} maxFontSizeMultiplier={1.2}>
             {promise}
           </Text>
         )}

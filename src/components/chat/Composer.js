@@ -63,7 +63,7 @@ const Composer = ({ threadId }) => {
         <Row style={[boxStyles.box, styles.box, isFocused && boxStyles.focused]}>
           <TextInput
             aria-label="Message"
-            placeholder="Write a message"
+            placeholder="Message"
             placeholderTextColor={colors.muted}
             multiline
             value={typed}

@@ -5,7 +5,7 @@ import Text from './Text';
 import Touchable from './Touchable';
 
 /** Give it the role `radio` or `checkbox` when it is one of a set of choices. */
-const Chip = ({ label, icon, selected = false, role = 'button', ...props }) => {
+const Chip = ({ label, icon, opensMenu = false, selected = false, role = 'button', ...props }) => {
   const color = selected ? colors.action : colors.body;
   return (
     <Touchable
@@ -19,6 +19,7 @@ const Chip = ({ label, icon, selected = false, role = 'button', ...props }) => {
       <Text variant="label" color={color} style={styles.label}>
         {label}
       </Text>
+      {opensMenu && <Icon name="chevron-down" size={17} color={color} />}
     </Touchable>
   );
 };

@@ -18,7 +18,7 @@ const Logo = ({ size = 34 }) => (
         strokeLinejoin="round"
       />
     </Svg>
-    <Text variant="hero" role="heading" color={colors.white}>
+    <Text variant="hero" role="heading" allowFontScaling={false} color={colors.white}>
       Pakka
     </Text>
   </Row>

@@ -1,5 +1,6 @@
+import { useScrollToTop } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import { useMemo, useState } from 'react';
+import { useMemo, useRef, useState } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { withAdSlots } from '../../../rules/ads';
 import { useAds } from '../../hooks/ads';
@@ -31,6 +32,8 @@ const Failure = ({ title, error, onRetry }) => (
  * `withAds` puts an ad after every eighth row.
  */
 const PagedList = ({ query, renderRow, empty, header, skeleton, withAds = false, ...props }) => {
+  const list = useRef(null);
+  useScrollToTop(list);
   const [isPulled, setIsPulled] = useState(false);
   const { data, error, hasNextPage, isFetching, isFetchNextPageError, isRefetchError } = query;
   const ads = useAds(withAds);
@@ -66,6 +69,7 @@ const PagedList = ({ query, renderRow, empty, header, skeleton, withAds = false,
 
   return (
     <FlashList
+      ref={list}
       data={rows}
       keyExtractor={keyOf}
       getItemType={typeOf}

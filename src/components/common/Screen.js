@@ -20,11 +20,16 @@ const Screen = ({ title, subtitle, isTab = false, leading, actions, footer, wide
         {!isTab && <IconButton icon="arrow-left" label="Back" onPress={goBack} />}
         {leading}
         <Stack gap={0} grow>
-          <Text variant={isTab ? 'title' : 'heading'} role="heading" numberOfLines={1}>
+          <Text
+            variant={isTab ? 'title' : 'heading'}
+            role="heading"
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.4}
+          >
             {title}
           </Text>
           {subtitle && (
-            <Text variant="meta" numberOfLines={1}>
+            <Text variant="meta" numberOfLines={1} maxFontSizeMultiplier={1.4}>
               {subtitle}
             </Text>
           )}

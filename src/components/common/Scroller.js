@@ -7,7 +7,7 @@ import { space } from '../../theme';
 export const RevealContext = createContext(() => {});
 
 /** A screen's scrolling body. It keeps the focused field above the keyboard. */
-const Scroller = ({ flush = false, style, children }) => {
+const Scroller = ({ flush = false, style, children, ...props }) => {
   const { FormScrollView } = useParts();
   const scroller = useRef(null);
   const content = useRef(null);
@@ -21,7 +21,7 @@ const Scroller = ({ flush = false, style, children }) => {
   );
 
   return (
-    <FormScrollView ref={scroller} keyboardShouldPersistTaps="handled">
+    <FormScrollView ref={scroller} keyboardShouldPersistTaps="handled" {...props}>
       <View ref={content} collapsable={false} style={[!flush && styles.padded, style]}>
         <RevealContext value={reveal}>{children}</RevealContext>
       </View>

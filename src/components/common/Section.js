@@ -1,11 +1,12 @@
+import { StyleSheet } from 'react-native';
 import Row from './Row';
 import Stack from './Stack';
 import Text from './Text';
 
 const Section = ({ title, action, gap, children }) => (
   <Stack gap={gap}>
-    <Row>
-      <Stack grow>
+    <Row wrap rowGap={0}>
+      <Stack style={styles.title}>
         <Text variant="heading" role="heading" aria-level={2}>
           {title}
         </Text>
@@ -15,5 +16,9 @@ const Section = ({ title, action, gap, children }) => (
     {children}
   </Stack>
 );
+
+const styles = StyleSheet.create({
+  title: { flexBasis: '50%', flexGrow: 1 },
+});
 
 export default Section;

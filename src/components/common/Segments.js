@@ -6,7 +6,7 @@ import Touchable from './Touchable';
 
 /** A switch between views. `options` maps each value to its label. */
 const Segments = ({ options, value, onChange }) => (
-  <Row role="tablist" gap={0} align="stretch" style={styles.track}>
+  <Row role="tablist" gap={0} align="stretch" wrap style={styles.track}>
     {Object.entries(options).map(([option, label]) => (
       <Touchable
         key={option}
@@ -18,6 +18,7 @@ const Segments = ({ options, value, onChange }) => (
         <Text
           variant="label"
           align="center"
+          maxFontSizeMultiplier={1.7}
           color={option === value ? colors.white : colors.secondary}
         >
           {label}
@@ -31,9 +32,11 @@ const styles = StyleSheet.create({
   track: { backgroundColor: colors.chip, borderRadius: radius.field },
   segment: {
     borderRadius: radius.field,
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     justifyContent: 'center',
     minHeight: space.touch,
+    paddingHorizontal: 4,
   },
   selected: { backgroundColor: colors.action },
 });

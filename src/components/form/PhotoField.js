@@ -47,7 +47,12 @@ const PhotoField = ({ purpose = 'photo', max, noun = 'photo', isSelfie = false, 
                   size={26}
                   color={colors.action}
                 />
-                <Text variant="tag" color={colors.action} align="center">
+                <Text
+                  variant="tag"
+                  color={colors.action}
+                  align="center"
+                  maxFontSizeMultiplier={1.4}
+                >
                   Add {noun}
                 </Text>
               </Touchable>

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import Card from '../common/Card';
 import IconDisc from '../common/IconDisc';
 import Row from '../common/Row';
@@ -29,6 +29,8 @@ const TOOLS = [
 
 const Shortcuts = ({ onSafety }) => {
   const navigation = useNavigation();
+  // In large text "Flatmates" is wider than half of a small phone.
+  const flexBasis = useWindowDimensions().fontScale > 1.35 ? '100%' : '45%';
   return (
     <>
       <Row gap={10} align="stretch" wrap>
@@ -36,7 +38,7 @@ const Shortcuts = ({ onSafety }) => {
           <Card
             key={title}
             onPress={segment ? () => navigation.navigate('Search', { segment }) : onSafety}
-            style={styles.tile}
+            style={[styles.tile, { flexBasis }]}
           >
             <IconDisc icon={icon} tone={tone} />
             <Stack gap={0}>
@@ -61,8 +63,8 @@ const Shortcuts = ({ onSafety }) => {
 };
 
 const styles = StyleSheet.create({
-  tile: { flexBasis: '45%', flexGrow: 1, gap: 6 },
-  tool: { alignItems: 'center', flexGrow: 1, gap: 6, paddingVertical: 2 },
+  tile: { flexGrow: 1, gap: 6 },
+  tool: { alignItems: 'center', flexGrow: 1, gap: 6, padding: 2 },
 });
 
 export default Shortcuts;

@@ -1,14 +1,11 @@
 import { useWatch } from 'react-hook-form';
 import { CATEGORIES, CONDITIONS, itemInput } from '../../../rules/items';
-import { MAX_PHOTOS } from '../../../rules/publishing';
 import { usePublishingForm } from '../../hooks/publishingForm';
 import AreaField from '../form/AreaField';
 import ChoiceField from '../form/ChoiceField';
-import DraftNotice from '../form/DraftNotice';
-import PhotoField from '../form/PhotoField';
 import RupeeField from '../form/RupeeField';
-import SubmitButton from '../form/SubmitButton';
 import TextField from '../form/TextField';
+import PublishingForm from '../publishing/PublishingForm';
 import { CONDITION_MEANINGS } from './conditions';
 import { CATEGORY_ICONS, itemView } from './itemView';
 
@@ -36,15 +33,12 @@ const ItemForm = ({ item }) => {
   const condition = useWatch({ control: form.control, name: 'condition' });
 
   return (
-    <>
-      <DraftNotice form={form} />
-      <PhotoField
-        form={form}
-        name="photos"
-        label="Photos"
-        max={MAX_PHOTOS}
-        hint="The first is the cover. Show any marks or damage too."
-      />
+    <PublishingForm
+      view={itemView}
+      form={form}
+      record={item}
+      photosHint="The first is the cover. Show any marks or damage too."
+    >
       <TextField form={form} name="title" label="What is it?" placeholder="Samsung 253 L fridge" />
       <ChoiceField
         form={form}
@@ -70,8 +64,7 @@ const ItemForm = ({ item }) => {
         multiline
         optional
       />
-      <SubmitButton form={form} title={item ? 'Save changes' : 'Submit'} />
-    </>
+    </PublishingForm>
   );
 };
 

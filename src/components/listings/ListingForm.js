@@ -15,12 +15,10 @@ import Section from '../common/Section';
 import AreaField from '../form/AreaField';
 import ChoiceField from '../form/ChoiceField';
 import DateField from '../form/DateField';
-import DraftNotice from '../form/DraftNotice';
 import ManyChoicesField from '../form/ManyChoicesField';
-import PhotoField from '../form/PhotoField';
 import RupeeField from '../form/RupeeField';
-import SubmitButton from '../form/SubmitButton';
 import TextField from '../form/TextField';
+import PublishingForm from '../publishing/PublishingForm';
 import { AMENITY_ICONS } from './amenities';
 import HabitFields from './HabitFields';
 import { listingView } from './listingView';
@@ -59,15 +57,12 @@ const ListingForm = ({ listing, kind = listing.kind }) => {
   const type = useWatch({ control: form.control, name: 'type' });
 
   return (
-    <>
-      <DraftNotice form={form} />
-      <PhotoField
-        form={form}
-        name="photos"
-        label="Photos"
-        max={MAX_PHOTOS}
-        hint={`Up to ${MAX_PHOTOS}. The first is the cover.`}
-      />
+    <PublishingForm
+      view={listingView}
+      form={form}
+      record={listing}
+      photosHint={`Up to ${MAX_PHOTOS}. The first is the cover.`}
+    >
       <ChoiceField form={form} name="type" label="Type" options={typesFor(kind)} />
       <ChoiceField form={form} name="furnishing" label="Furnishing" options={FURNISHINGS} />
       <AreaField form={form} label="Locality" />
@@ -129,8 +124,7 @@ const ListingForm = ({ listing, kind = listing.kind }) => {
           optional
         />
       </Section>
-      <SubmitButton form={form} title={listing ? 'Save changes' : 'Submit'} />
-    </>
+    </PublishingForm>
   );
 };
 

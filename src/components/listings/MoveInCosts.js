@@ -7,8 +7,10 @@ import Row from '../common/Row';
 import Text from '../common/Text';
 
 const Line = ({ label, amount, variant, style }) => (
-  <Row spread wrap style={style}>
-    <Text variant={variant}>{label}</Text>
+  <Row spread style={style}>
+    <Text variant={variant} style={styles.label}>
+      {label}
+    </Text>
     <Text variant="strong">{formatRupees(amount)}</Text>
   </Row>
 );
@@ -31,6 +33,7 @@ const MoveInCosts = ({ listing }) => (
 );
 
 const styles = StyleSheet.create({
+  label: { flex: 1 },
   total: { borderTopColor: colors.border, borderTopWidth: 1, paddingTop: 10 },
 });
 

@@ -1,8 +1,8 @@
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { links } from '../../../rules/links';
 import { useParts } from '../../context/parts';
 import { useMe } from '../../hooks/accounts';
-import { useGoBack } from '../../hooks/navigation';
 import { useSheet } from '../../hooks/sheet';
 import { space } from '../../theme';
 import { timeAgo } from '../../utils/format';
@@ -21,13 +21,17 @@ import Stack from '../common/Stack';
 import Text from '../common/Text';
 import ReportSheet from '../flags/ReportSheet';
 import PhotoGallery from '../media/PhotoGallery';
+import GalleryBar from './GalleryBar';
 import OwnerActions from './OwnerActions';
 import Price from './Price';
 import StatusNotice from './StatusNotice';
 
+// By then, words would begin to pass under the buttons on the smallest phone.
+const PAST_GALLERY = 180;
+
 const Loaded = ({ view, record, corner, children }) => {
   const { apiUrl, shareLink } = useParts();
-  const goBack = useGoBack();
+  const [isScrolled, setIsScrolled] = useState(false);
   const report = useSheet();
   const isMine = record.owner.id === useMe().id;
   const { noun } = view.hooks.lifecycle;
@@ -36,7 +40,11 @@ const Loaded = ({ view, record, corner, children }) => {
   return (
     <Page>
       <Stack gap={0} grow>
-        <Scroller flush>
+        <Scroller
+          flush
+          onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > PAST_GALLERY)}
+          scrollEventThrottle={32}
+        >
           <PhotoGallery urls={record.photos} isPrivate={record.status !== 'active'} />
           <Stack gap={20} style={styles.body}>
             {isMine && view.OwnerPrompt && <view.OwnerPrompt view={view} record={record} />}
@@ -62,24 +70,19 @@ const Loaded = ({ view, record, corner, children }) => {
             )}
           </Stack>
         </Scroller>
-        <IconButton
-          icon="arrow-left"
-          label="Back"
-          variant="raised"
-          onPress={goBack}
-          style={styles.back}
-        />
-        {record.status === 'active' && (
-          <Row style={styles.corner}>
-            <IconButton
-              icon="share-variant-outline"
-              label="Share"
-              variant="raised"
-              onPress={() => shareLink({ title, origin: apiUrl, path: links[noun](record.id) })}
-            />
-            {!isMine && corner}
-          </Row>
-        )}
+        <GalleryBar title={isScrolled && title}>
+          {record.status === 'active' && (
+            <Row>
+              <IconButton
+                icon="share-variant-outline"
+                label="Share"
+                variant="raised"
+                onPress={() => shareLink({ title, origin: apiUrl, path: links[noun](record.id) })}
+              />
+              {!isMine && corner}
+            </Row>
+          )}
+        </GalleryBar>
       </Stack>
       <BottomBar>
         {isMine ? (
@@ -108,8 +111,6 @@ const PublishedDetail = ({ view, id, ...props }) => {
 
 const styles = StyleSheet.create({
   body: { padding: space.gutter },
-  back: { left: 12, position: 'absolute', top: 12 },
-  corner: { position: 'absolute', right: 12, top: 12 },
 });
 
 export default PublishedDetail;

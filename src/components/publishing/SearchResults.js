@@ -22,7 +22,7 @@ const MenuChip = ({ title, options, value, onChange }) => {
   }));
   return (
     <>
-      <Chip label={options[value]} onPress={sheet.open} />
+      <Chip opensMenu label={options[value]} onPress={sheet.open} />
       <ChoiceSheet title={title} choices={choices} {...sheet.props} />
     </>
   );
@@ -105,7 +105,9 @@ const SearchResults = ({
         empty={{
           icon: 'magnify',
           title: `${filters.q ? `No "${filters.q}"` : 'Nothing found'} near ${area.name}`,
-          message: 'Try a wider search or another area.',
+          message: wayOut
+            ? 'Try a wider search or another area.'
+            : 'Try another area, or look again soon.',
           action: wayOut,
         }}
       />

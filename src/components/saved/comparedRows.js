@@ -23,7 +23,9 @@ const amountRow = (label, amountOf) => ({
     const amounts = listings.map(amountOf);
     return (
       <>
-        <Text variant="strong">{formatRupees(amount)}</Text>
+        <Text variant="strong" numberOfLines={1} adjustsFontSizeToFit>
+          {formatRupees(amount)}
+        </Text>
         {amount === Math.min(...amounts) && amount < Math.max(...amounts) && (
           <Text variant="tag" color={colors.action}>
             Lowest

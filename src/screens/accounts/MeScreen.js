@@ -58,9 +58,8 @@ const MeScreen = ({ navigation }) => {
           <Avatar person={me} size={64} />
           <Stack gap={0} grow>
             <Text variant="heading">{me.name}</Text>
-            <Text variant="meta">
-              {formatPhone(me.phone)} · {me.city}
-            </Text>
+            <Text variant="meta">{formatPhone(me.phone)}</Text>
+            <Text variant="meta">{me.city}</Text>
           </Stack>
           <IconButton
             icon="pencil-outline"
