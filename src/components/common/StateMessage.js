@@ -8,7 +8,7 @@ import Text from './Text';
 const StateMessage = ({ icon, tone, title, message, action }) => (
   <Stack style={styles.frame}>
     <IconDisc icon={icon} tone={tone} size={72} />
-    <Stack gap={4}>
+    <Stack gap={4} style={styles.words}>
       <Text variant="heading" align="center">
         {title}
       </Text>
@@ -20,6 +20,7 @@ const StateMessage = ({ icon, tone, title, message, action }) => (
 
 const styles = StyleSheet.create({
   frame: { alignItems: 'center', gap: 16, paddingHorizontal: 24, paddingVertical: 40 },
+  words: { alignSelf: 'stretch' },
 });
 
 export default StateMessage;

@@ -4,10 +4,9 @@ import Icon from '../common/Icon';
 import Text from '../common/Text';
 import Photo from '../media/Photo';
 
-/** A person's photo, or their initial. `person` is null for someone who has left. */
+/** A person's photo over their initial, which shows until it loads. Null is someone who left. */
 const Avatar = ({ person, size = 44 }) => {
   const disc = { borderRadius: radius.pill, height: size, width: size };
-  if (person?.avatarUrl) return <Photo url={person.avatarUrl} style={disc} />;
 
   return (
     <View aria-hidden style={[styles.disc, disc]}>
@@ -23,12 +22,14 @@ const Avatar = ({ person, size = 44 }) => {
       ) : (
         <Icon name="account-outline" size={size * 0.55} color={colors.action} />
       )}
+      {person?.avatarUrl ? <Photo url={person.avatarUrl} style={[styles.photo, disc]} /> : null}
     </View>
   );
 };
 
 const styles = StyleSheet.create({
   disc: { alignItems: 'center', backgroundColor: colors.brandSoft, justifyContent: 'center' },
+  photo: { backgroundColor: 'transparent', position: 'absolute' },
 });
 
 export default Avatar;
