@@ -11,6 +11,7 @@ import ThreadReporting from '../../components/chat/ThreadReporting';
 import AboveKeyboard from '../../components/common/AboveKeyboard';
 import QueryView, { isGone } from '../../components/common/QueryView';
 import Screen from '../../components/common/Screen';
+import Scroller from '../../components/common/Scroller';
 import Stack from '../../components/common/Stack';
 import Avatar from '../../components/people/Avatar';
 import { useThread } from '../../hooks/chat';
@@ -28,7 +29,9 @@ const ThreadScreen = ({ route }) => {
   if (!thread || isGone(query)) {
     return (
       <Screen title="Chat">
-        <QueryView query={query} />
+        <Scroller>
+          <QueryView query={query} />
+        </Scroller>
       </Screen>
     );
   }
