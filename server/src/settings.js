@@ -23,7 +23,7 @@ const environment = z
   .object({
     DATABASE_URL: databaseAddress,
     SECRET: z.string(WEAK).min(32, WEAK).refine(looksRandom, WEAK),
-    GRIEVANCE_CONTACT: text,
+    GRIEVANCE_CONTACT: z.string("must say who takes users' complaints"),
     HOST: z.string().default('127.0.0.1'),
     PORT: z.coerce.number(PORT).int(PORT).min(0, PORT).max(65535, PORT).default(4000),
     TRUST_PROXY: z.preprocess((list) => list.split(/\s*,\s*/), z.array(proxy)).optional(),
