@@ -9,10 +9,10 @@ const ADS = {
   tiffins: 'Mithu Mausi Tiffins: home food daily, ₹89 a meal',
 };
 
-export const loadAds = async ({ parts, people: { moderator }, upload }) => {
+export const loadAds = async ({ parts, people: { moderator }, upload, commit }) => {
   for (const [index, [page, title]] of Object.entries(ADS).entries()) {
     const imageUrl = await upload(moderator, drawAd({ index }));
     const ad = adInput.parse({ title, imageUrl, linkUrl: `https://example.com/${page}` });
-    await parts.db.transaction((tx) => parts.ads.create(tx, moderator, ad));
+    await commit(parts.ads.create, moderator, ad);
   }
 };

@@ -31,12 +31,12 @@ const agreementsOf = ({ landlord, seeker }) => [
   },
 ];
 
-export const loadAgreements = async ({ parts: { db, clock, agreements }, people, ago }) => {
+export const loadAgreements = async ({ parts: { clock, agreements }, people, commit, ago }) => {
   for (const { keptBy, daysAgo, ...terms } of agreementsOf(people)) {
     await ago(daysAgo * DAY, async () => {
       const startDate = dateInIndia(shifted(clock.now(), 31 * DAY)).replace(/\d\d$/, '01');
       const draft = await agreements.draft(agreementTerms.parse({ ...terms, startDate }));
-      for (const owner of keptBy) await db.transaction((tx) => agreements.save(tx, owner, draft));
+      for (const owner of keptBy) await commit(agreements.save, owner, draft);
     });
   }
 };

@@ -1,9 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { areaLabel } from '../../rules/areas.js';
-import { itemInput } from '../../rules/items.js';
 import { DAY, HOUR, MINUTE } from '../../rules/time.js';
 import { sql } from '../../server/src/core/sql.js';
 import { drawItem } from '../art/index.js';
+import { postItem } from './acts.js';
 import * as conversations from './conversations.js';
 
 const REPLY_TIME = 4 * MINUTE;
@@ -15,12 +14,12 @@ const lengthOf = (line) => (typeof line === 'number' ? line : REPLY_TIME);
  * that long ago. The last speaker's turn stays unread, unless `isRead`. Gives the thread.
  */
 export const playConversation = async (stage, { asker, about, lines, ended, isRead }) => {
-  const { parts, upload, ago, runJobs } = stage;
-  const { db, chat } = parts;
+  const { parts, upload, commit, ago, runJobs } = stage;
+  const { chat } = parts;
   const cast = { asker, owner: { id: about.ownerId } };
   const context = { contextType: about.kind ? 'listing' : 'item', contextId: about.id };
   let age = lines.reduce((sum, line) => sum + lengthOf(line), ended);
-  const thread = await ago(age, () => db.transaction((tx) => chat.open(tx, asker, context)));
+  const thread = await ago(age, () => commit(chat.open, asker, context));
 
   const speak = async ([role, words]) => {
     const person = cast[role];
@@ -41,20 +40,18 @@ export const playConversation = async (stage, { asker, about, lines, ended, isRe
   return thread;
 };
 
-const postBookshelf = ({ parts, area, upload, ago, runJobs }, seller) =>
-  ago(9 * DAY, async () => {
-    const place = area('Kharadi', 'Pune');
-    const item = itemInput.parse({
-      ...place,
-      areaName: areaLabel(place),
+const postBookshelf = (stage, owner) =>
+  stage.ago(9 * DAY, async () => {
+    const posted = await postItem(stage, {
+      owner,
+      place: stage.area('Kharadi', 'Pune'),
       category: 'furniture',
       condition: 'good',
       title: 'Sheesham wood bookshelf',
       price: 2800,
-      photos: [await upload(seller, drawItem({ thing: 'bookshelf', seed: 'chat' }))],
+      pictures: [drawItem({ thing: 'bookshelf', seed: 'chat' })],
     });
-    const posted = await parts.db.transaction((tx) => parts.items.create(tx, seller, item));
-    await runJobs();
+    await stage.runJobs();
     return posted;
   });
 

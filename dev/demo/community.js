@@ -76,20 +76,18 @@ const POSTS = [
 const POSTS_IN_A_QUIET_AREA = 4;
 
 export const loadCommunity = async (stage) => {
-  const { parts, upload, ago } = stage;
-  const { db, community } = parts;
+  const { parts, upload, commit, ago } = stage;
+  const { community } = parts;
   const random = createRandom('community');
 
   const publish = async ({ scenes = [], replies = [], ...content }, age, [author, ...readers]) => {
     const images = await Promise.all(
       scenes.map((scene) => upload(author, drawStreet({ scene, seed: 1 }))),
     );
-    const { id } = await ago(age, () =>
-      db.transaction((tx) => community.post(tx, author, { ...content, images })),
-    );
+    const { id } = await ago(age, () => commit(community.post, author, { ...content, images }));
     for (const [index, text] of replies.entries()) {
       await ago(age - (index + 1) * 12 * MINUTE, () =>
-        db.transaction((tx) => community.comment(tx, readers[index], id, { text })),
+        commit(community.comment, readers[index], id, { text }),
       );
     }
     for (const reader of readers.slice(random.int(0, readers.length)))

@@ -1,51 +1,42 @@
 import { randomUUID } from 'node:crypto';
-import { areaLabel } from '../../rules/areas.js';
-import { itemInput } from '../../rules/items.js';
-import { listingInput } from '../../rules/listings.js';
 import { DAY, HOUR, MINUTE } from '../../rules/time.js';
-import { drawDocument, drawItem, drawPortrait } from '../art/index.js';
+import { drawItem, drawPortrait } from '../art/index.js';
 import { createRandom } from '../random.js';
 import { ensureAccount } from '../testLogins.js';
+import { postHome, postItem, SPECIMEN, submitPapers } from './acts.js';
 import * as stories from './deskStories.js';
 import { inventHome } from './homes.js';
 import { LOCALITIES } from './places.js';
 
 const CITY = 'Pune';
-// Nobody looks at the papers of a closed case.
-const SPECIMEN = { name: 'Specimen', address: CITY, seed: 1 };
 
-const createActs = ({ parts, standIns, people, area, upload, ago, runJobs }) => {
+const createActs = (stage) => {
+  const { parts, standIns, people, area, commit, ago, runJobs } = stage;
   const random = createRandom('desk');
-  const commit = (action, ...args) => parts.db.transaction((tx) => action(tx, ...args));
   const lately = (work) => ago(random.int(5, 30 * 60) * MINUTE, work);
   let joined = 0;
 
   return {
     random,
-    commit,
     lately,
 
     apply: async ({ name, gender, address, idName = name, selfieOf = name }, specimen) => {
       const phone = `+91900009${String(joined++).padStart(4, '0')}`;
       const user = await ensureAccount(parts, { name, phone, city: CITY });
       const holder = specimen ?? { name: idName, address: address ?? CITY, seed: name, gender };
-      const paper = (kind) => upload(user, drawDocument({ kind, ...holder }), 'kyc');
-      const [idImagePath, selfiePath, ...propertyDocPaths] = await Promise.all([
-        paper('id'),
-        upload(user, drawPortrait({ seed: selfieOf, gender }), 'kyc'),
-        ...(address ? [paper('bill')] : []),
-      ]);
-      const papers = { idImagePath, selfiePath, propertyDocPaths, consent: true };
-      return { ...user, gender, submission: await commit(parts.kyc.submit, user, papers) };
+      const portrait = drawPortrait({ seed: selfieOf, gender });
+      const submission = await submitPapers(stage, user, {
+        portrait,
+        holder,
+        hasBill: Boolean(address),
+      });
+      return { ...user, gender, submission };
     },
 
     /** Posts a listing or item, which the AI stand-in answers in the mode `ai`. */
-    publish: (service, input, owner, { place = 'Hadapsar', pictures, ai = 'flag', ...fields }) => {
-      const locality = area(place, CITY);
+    publish: (post, owner, { place = 'Hadapsar', ai = 'flag', ...fields }) => {
       const work = async () => {
-        const photos = await Promise.all(pictures.map((svg) => upload(owner, svg)));
-        const body = input.parse({ ...locality, areaName: areaLabel(locality), ...fields, photos });
-        const record = await commit(service.create, owner, body);
+        const record = await post(stage, { ...fields, owner, place: area(place, CITY) });
         standIns.ai.mode = ai;
         await runJobs();
         standIns.ai.mode = 'pass';
@@ -96,7 +87,7 @@ const loadRegulars = async (
   return cast;
 };
 
-const loadPublished = async ({ parts, people, ago }, { publish, flag, commit, random }, cast) => {
+const loadPublished = async ({ parts, people, commit, ago }, { publish, flag, random }, cast) => {
   const last = {};
   for (const { by, flags, ...home } of stories.HOMES) {
     const usual = {
@@ -105,12 +96,12 @@ const loadPublished = async ({ parts, people, ago }, { publish, flag, commit, ra
       gender: cast[by].gender,
     };
     const fields = { ...inventHome(usual, random), ...home };
-    last.listing = await publish(parts.listings, listingInput, cast[by], fields);
+    last.listing = await publish(postHome, cast[by], fields);
     await flag('listing', last.listing, flags);
   }
   for (const { by, flags, thing, ...item } of stories.GOODS) {
     const fields = { ...item, condition: 'good', pictures: [drawItem({ thing, seed: by })] };
-    last.item = await publish(parts.items, itemInput, cast[by], fields);
+    last.item = await publish(postItem, cast[by], fields);
     await flag('item', last.item, flags);
   }
 
@@ -129,7 +120,7 @@ const loadPublished = async ({ parts, people, ago }, { publish, flag, commit, ra
   }
 };
 
-const loadWords = async ({ parts, area, ago, runJobs }, { commit, flag }, cast) => {
+const loadWords = async ({ parts, area, commit, ago, runJobs }, { flag }, cast) => {
   const { areaKey } = area('Hadapsar', CITY);
   const write = (...args) => ago(2 * DAY, () => commit(...args));
   const { COMMENT, SAFETY_REPORT } = stories;

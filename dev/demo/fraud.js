@@ -58,7 +58,7 @@ const OFFICER = { name: 'Major Ranveer Rathore', phone: '+919800000002' };
 const ABROAD = { name: 'Dr Susan Mathews', upiId: '9800000003@examplebank' };
 const NAMESAKE = { name: 'विक्रम सेठी', phone: '+919800000004' };
 
-export const loadFraud = async ({ parts: { db, fraud }, people, upload, ago, decide }) => {
+export const loadFraud = async ({ parts: { fraud }, people, upload, commit, ago, decide }) => {
   const { seeker, landlord, moderator, members, landlords } = people;
 
   const file = (daysAgo, reporter, named, { description, messages }) =>
@@ -67,9 +67,7 @@ export const loadFraud = async ({ parts: { db, fraud }, people, upload, ago, dec
       const evidence = [
         await upload(reporter, drawChatScreenshot({ sender, messages }), 'evidence'),
       ];
-      return db.transaction((tx) =>
-        fraud.report(tx, reporter, { ...named, description, evidence }),
-      );
+      return commit(fraud.report, reporter, { ...named, description, evidence });
     });
 
   const fileAndDecide = async (daysAgo, reporter, named, trick, refusal) => {
@@ -106,7 +104,5 @@ export const loadFraud = async ({ parts: { db, fraud }, people, upload, ago, dec
 
   const reason =
     'This is my father’s number. He got the SIM three weeks ago, long after these events, and now strangers call him a cheat.';
-  await ago(DAY, () =>
-    db.transaction((tx) => fraud.dispute(tx, members[5], { entryId, reason, evidence: [] })),
-  );
+  await ago(DAY, () => commit(fraud.dispute, members[5], { entryId, reason, evidence: [] }));
 };

@@ -1,8 +1,7 @@
-import { areaLabel } from '../../rules/areas.js';
-import { itemInput } from '../../rules/items.js';
 import { HOUR } from '../../rules/time.js';
 import { drawItem } from '../art/index.js';
 import { createRandom } from '../random.js';
+import { postItem } from './acts.js';
 import { GOODS } from './goods.js';
 import { LOCALITIES } from './places.js';
 
@@ -18,29 +17,26 @@ const REASONS = [
 // Drawing takes time, so the demo's items share two pictures of each thing.
 const VIEWS = 2;
 
-export const loadItems = async ({ parts, people, area, draw, upload, ago, runJobs }) => {
+export const loadItems = async (stage) => {
+  const { parts, people, area, draw, ago, runJobs } = stage;
   const random = createRandom('items');
 
-  const offer = (seller, place, { thing, price, about, ...good }) => {
+  const offer = (owner, place, { thing, price, about, ...good }) => {
     const condition = random.pick(Object.keys(PRICE_SHARES));
     return {
       ...good,
-      seller,
+      owner,
       condition,
       price: Math.round((price * PRICE_SHARES[condition]) / 100) * 100,
       description: `${about} ${random.pick(REASONS)}`,
-      areaName: areaLabel(place),
+      place,
       lat: place.lat + random.int(-2, 2) * 0.005,
       lon: place.lon + random.int(-2, 2) * 0.005,
-      picture: drawItem({ thing, seed: random.int(1, VIEWS) }),
+      pictures: [drawItem({ thing, seed: random.int(1, VIEWS) })],
     };
   };
 
-  const post = ({ seller, picture, ...item }) =>
-    ago(random.int(30, 400) * HOUR, async () => {
-      const content = itemInput.parse({ ...item, photos: [await upload(seller, picture)] });
-      return parts.db.transaction((tx) => parts.items.create(tx, seller, content));
-    });
+  const post = (item) => ago(random.int(30, 400) * HOUR, () => postItem(stage, item));
 
   const offers = Object.entries(LOCALITIES).flatMap(([city, localities]) => {
     const sellers = [...people.members, ...people.landlords].filter((one) => one.city === city);
@@ -51,7 +47,7 @@ export const loadItems = async ({ parts, people, area, draw, upload, ago, runJob
         .map((good) => offer(random.pick(sellers), area(name, city), good)),
     );
   });
-  await Promise.all(offers.map(({ picture }) => draw(picture)));
+  await Promise.all(offers.flatMap(({ pictures }) => pictures).map(draw));
   for (const planned of offers) await post(planned);
 
   // The test seeker has one thing on sale, and has sold another.

@@ -1,7 +1,6 @@
-import { areaLabel } from '../../rules/areas.js';
-import { listingInput } from '../../rules/listings.js';
 import { HOUR } from '../../rules/time.js';
 import { createRandom } from '../random.js';
+import { postHome } from './acts.js';
 import { inventHome } from './homes.js';
 import { LOCALITIES } from './places.js';
 
@@ -10,12 +9,6 @@ const TYPES = '2BHK 1BHK 3BHK+ 2BHK 2BHK 2BHK 2BHK 1BHK 1BHK 1RK house PG room r
   ' ',
 );
 const TEST_LANDLORDS_HOMES = 3;
-
-export const postHome = async ({ parts, upload }, { owner, pictures, ...home }) => {
-  const photos = await Promise.all(pictures.map((svg) => upload(owner, svg)));
-  const listing = listingInput.parse({ ...home, photos });
-  return parts.db.transaction((tx) => parts.listings.create(tx, owner, listing));
-};
 
 export const loadListings = async (stage) => {
   const { people, area, draw, ago } = stage;
@@ -33,11 +26,7 @@ export const loadListings = async (stage) => {
         (person) => person.city === city,
       );
       const owner = index < TEST_LANDLORDS_HOMES ? people.landlord : locals[index % locals.length];
-      const position = {
-        areaName: areaLabel(place),
-        lat: nearby(place.lat),
-        lon: nearby(place.lon),
-      };
+      const position = { place, lat: nearby(place.lat), lon: nearby(place.lon) };
       return { owner, ...position, ...inventHome({ ...home, gender: owner.gender }, random) };
     });
 

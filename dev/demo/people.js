@@ -1,7 +1,8 @@
 import { DAY } from '../../rules/time.js';
-import { drawDocument, drawPortrait } from '../art/index.js';
+import { drawPortrait } from '../art/index.js';
 import { createRandom } from '../random.js';
 import { ensureAccount, TEST_LOGINS } from '../testLogins.js';
+import { submitPapers } from './acts.js';
 
 // By city. Women and men alternate, and the first eight of each city are landlords.
 const NAMES = {
@@ -18,38 +19,29 @@ export const FIRST_DEMO_PHONE = phoneOf(0);
 
 const CAST = Object.entries(NAMES)
   .flatMap(([city, names]) =>
-    names
-      .split(', ')
-      .map((name, index) => ({
-        name,
-        city,
-        gender: index % 2 ? 'male' : 'female',
-        level: index < LANDLORDS_PER_CITY ? 'landlord' : 'id',
-      })),
+    names.split(', ').map((name, index) => ({
+      name,
+      city,
+      gender: index % 2 ? 'male' : 'female',
+      level: index < LANDLORDS_PER_CITY ? 'landlord' : 'id',
+    })),
   )
   .map((person, index) => ({ ...person, phone: phoneOf(index) }));
 
 /** Gives the three test logins, `landlords` and `members`. All but the moderator are verified. */
-export const loadPeople = async ({ parts, draw, upload, ago, decide }) => {
-  const { db, accounts, kyc } = parts;
+export const loadPeople = async (stage) => {
+  const { parts, draw, upload, ago, decide } = stage;
+  const { db, accounts } = parts;
   const random = createRandom('people');
   const moderator = await ago(500 * DAY, () => ensureAccount(parts, TEST_LOGINS.moderator));
   const portraitOf = ({ name, gender }) => drawPortrait({ seed: name, gender });
-  // Nobody looks at the papers of a closed case, so one specimen of each serves all.
-  const specimen = (kind) => drawDocument({ kind, name: 'Specimen', address: 'Pune', seed: 1 });
 
   const join = ({ gender, level, ...account }) =>
     ago(random.int(90, 400) * DAY, async () => {
       const user = await ensureAccount(parts, account);
       const portrait = portraitOf({ name: account.name, gender });
       await accounts.editProfile(user, { avatarUrl: await upload(user, portrait) });
-      const papers = {
-        idImagePath: await upload(user, specimen('id'), 'kyc'),
-        selfiePath: await upload(user, portrait, 'kyc'),
-        propertyDocPaths: level === 'landlord' ? [await upload(user, specimen('bill'), 'kyc')] : [],
-        consent: true,
-      };
-      const { id } = await db.transaction((tx) => kyc.submit(tx, user, papers));
+      const { id } = await submitPapers(stage, user, { portrait, hasBill: level === 'landlord' });
       await decide(moderator, id, { decision: 'approve' });
       return { ...(await accounts.find(db, user.id)), gender };
     });

@@ -2,12 +2,11 @@ import { HOUR } from '../../rules/time.js';
 import { sql } from '../../server/src/core/sql.js';
 import { drawDocument } from '../art/index.js';
 import { createRandom } from '../random.js';
+import { SPECIMEN } from './acts.js';
 
 const BUILDINGS = ['Gulmohar Park', 'Sai Residency', 'Lake View', 'Shanti Niwas', 'Palm Grove'];
-// Nobody looks at the papers of a closed case.
-const SPECIMEN = { name: 'Specimen', address: 'Pune', seed: 1 };
 
-export const loadPropertyChecks = async ({ parts, people, upload, ago, decide }) => {
+export const loadPropertyChecks = async ({ parts, people, upload, commit, ago, decide }) => {
   const { db, clock, propertyChecks } = parts;
   const random = createRandom('property checks');
   const owners = new Map([people.landlord, ...people.landlords].map((one) => [one.id, one]));
@@ -27,7 +26,7 @@ export const loadPropertyChecks = async ({ parts, people, upload, ago, decide })
       ...printed,
     });
     const input = { address, documentPaths: [await upload(owner, bill, 'kyc')], consent: true };
-    return db.transaction((tx) => propertyChecks.submit(tx, owner, id, input));
+    return commit(propertyChecks.submit, owner, id, input);
   };
 
   for (const rental of rentals.filter((_, index) => index % 3 === 0)) {

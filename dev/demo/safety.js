@@ -53,16 +53,14 @@ const BUSY_MIX = [
 ];
 
 export const loadSafety = async (stage) => {
-  const { parts, upload, ago } = stage;
+  const { parts, upload, commit, ago } = stage;
   const random = createRandom('safety');
   const reported = new Set();
 
   const file = (author, areaKey, { scene, ...sighting }) =>
     ago(random.int(3 * HOUR, 30 * DAY), async () => {
       const photo = scene && (await upload(author, drawStreet({ scene, seed: 1 })));
-      await parts.db.transaction((tx) =>
-        parts.safety.file(tx, author, { ...sighting, areaKey, photo }),
-      );
+      await commit(parts.safety.file, author, { ...sighting, areaKey, photo });
     });
 
   for (const { cells, isBusy, locals } of neighbourhoods(stage)) {

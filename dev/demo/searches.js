@@ -4,8 +4,8 @@ import { savedSearchInput } from '../../rules/searches.js';
 import { DAY } from '../../rules/time.js';
 import { sql } from '../../server/src/core/sql.js';
 import { createRandom } from '../random.js';
+import { postHome } from './acts.js';
 import { inventHome } from './homes.js';
-import { postHome } from './listings.js';
 import { LOCALITIES } from './places.js';
 
 const SEARCHES = {
@@ -15,15 +15,15 @@ const SEARCHES = {
 const SHORTLIST = ['Hadapsar', 'Kalyani Nagar', 'Viman Nagar', 'Kharadi'];
 
 export const loadSearches = async (stage) => {
-  const { parts, people, area, ago, runJobs } = stage;
-  const { db, listings, saved, searches, availability } = parts;
+  const { parts, people, area, commit, ago, runJobs } = stage;
+  const { db, saved, searches, availability } = parts;
   const { seeker, landlord, landlords } = people;
   const random = createRandom('searches');
 
   const listFlatIn = async (name, owner) => {
     const place = area(name, 'Pune');
     const home = inventHome({ type: '2BHK', usualRent: LOCALITIES.Pune[name] }, random);
-    await postHome(stage, { ...place, ...home, owner, areaName: areaLabel(place) });
+    await postHome(stage, { ...home, owner, place });
     await runJobs();
   };
 
@@ -40,7 +40,7 @@ export const loadSearches = async (stage) => {
 
   for (const [name, filters] of Object.entries(SEARCHES)) {
     const search = savedSearchInput.parse({ ...filters, geohash: area(name, 'Pune').geohash });
-    await db.transaction((tx) => searches.save(tx, seeker, search));
+    await commit(searches.save, seeker, search);
   }
   await listFlatIn('Kharadi', landlords[0]);
 };

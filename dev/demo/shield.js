@@ -1,11 +1,10 @@
-import { areaLabel } from '../../rules/areas.js';
-import { listingInput } from '../../rules/listings.js';
 import { DAY, HOUR, MINUTE } from '../../rules/time.js';
 import { sql } from '../../server/src/core/sql.js';
 import { drawChatScreenshot } from '../art/evidence.js';
-import { drawDocument, drawPortrait, drawRoom } from '../art/index.js';
+import { drawPortrait, drawRoom } from '../art/index.js';
 import { drawPaymentCode } from '../art/paymentCode.js';
 import { ensureAccount } from '../testLogins.js';
+import { postHome, submitPapers } from './acts.js';
 import { playConversation } from './chat.js';
 
 // All made up. The UPI ID is in the demo's register.
@@ -31,43 +30,33 @@ const caughtLater = [
   ['owner', 'Yes madam, it is free. I will tell you the time for a visit.'],
 ];
 
-const listBait = ({ parts, people, area, upload, ago, decide, runJobs }, account, locality) =>
-  ago(10 * DAY, async () => {
-    const { db, kyc, listings } = parts;
+const listBait = (stage, account, locality) =>
+  stage.ago(10 * DAY, async () => {
+    const { parts, people, area, decide, runJobs } = stage;
     const approve = ({ id }) => decide(people.moderator, id, { decision: 'approve' });
     const owner = await ensureAccount(parts, account);
-    const { name } = account;
-    const paper = (kind) =>
-      upload(owner, drawDocument({ kind, name: 'Specimen', address: 'Pune', seed: 1 }), 'kyc');
-    const papers = {
-      idImagePath: await paper('id'),
-      selfiePath: await upload(owner, drawPortrait({ seed: name, gender: 'male' }), 'kyc'),
-      propertyDocPaths: [await paper('bill')],
-      consent: true,
-    };
-    await approve(await db.transaction((tx) => kyc.submit(tx, owner, papers)));
+    const portrait = drawPortrait({ seed: owner.name, gender: 'male' });
+    await approve(await submitPapers(stage, owner, { portrait, hasBill: true }));
 
-    const place = area(locality, 'Pune');
-    const bait = listingInput.parse({
-      ...place,
-      areaName: areaLabel(place),
+    const listing = await postHome(stage, {
+      owner,
+      place: area(locality, 'Pune'),
       kind: 'rental',
       type: '1BHK',
       furnishing: 'semi',
       rent: 14000,
       deposit: 28000,
       description: 'Ready to move in. No brokerage.',
-      photos: [await upload(owner, drawRoom({ scene: 'kitchen', furnishing: 'semi', seed: name }))],
+      pictures: [drawRoom({ scene: 'kitchen', furnishing: 'semi', seed: owner.name })],
     });
-    const listing = await db.transaction((tx) => listings.create(tx, owner, bait));
     await runJobs();
-    if (await db.row(sql`select from moderation_cases where target_id = ${listing.id}`))
+    if (await parts.db.row(sql`select from moderation_cases where target_id = ${listing.id}`))
       await approve(listing);
     return listing;
   });
 
 const confirmAgainst = async (
-  { parts: { db, fraud }, people, upload, decide },
+  { parts: { fraud }, people, upload, commit, decide },
   { name, phone },
 ) => {
   const [victim] = people.members;
@@ -78,7 +67,7 @@ const confirmAgainst = async (
     description: 'He took ₹10,000 as a token, and then stopped answering.',
     evidence: [await upload(victim, screenshot, 'evidence')],
   };
-  const { id } = await db.transaction((tx) => fraud.report(tx, victim, report));
+  const { id } = await commit(fraud.report, victim, report);
   const publicSummary = 'Took a token advance for a flat, and never showed it.';
   await decide(people.moderator, id, { decision: 'approve', publicSummary });
 };

@@ -41,6 +41,9 @@ export const createStage = ({ parts, standIns }) => {
     standIns,
     draw,
 
+    /** Calls a service's `action(tx, …)` in a transaction of its own. */
+    commit: (action, ...args) => db.transaction((tx) => action(tx, ...args)),
+
     area: (name, city) => searchAreas({ q: name, city, limit: 1 })[0],
 
     /**

@@ -68,16 +68,16 @@ const IN_HINDI = {
   steps: [['acknowledged', 'The carpenter will call you this week.']],
 };
 
-export const loadTenancy = async ({ parts, people, upload, ago }) => {
-  const { db, properties, maintenance, handedIn } = parts;
+export const loadTenancy = async ({ parts, people, upload, commit, ago }) => {
+  const { properties, maintenance, handedIn } = parts;
   const { landlord, seeker, landlords, members } = people;
   const member = (firstName) => members.find((person) => person.firstName === firstName);
 
   const addProperty = (admin, address, age) =>
-    ago(age, () => db.transaction((tx) => properties.create(tx, admin, { address })));
+    ago(age, () => commit(properties.create, admin, { address }));
 
   const invite = ({ id, admin }, phone, age) =>
-    ago(age, () => db.transaction((tx) => properties.invites.send(tx, admin, id, { phone })));
+    ago(age, () => commit(properties.invites.send, admin, id, { phone }));
 
   const moveIn = async (home, tenant, age) => {
     const { id } = await invite(home, tenant.phone, age + HOUR);
@@ -89,9 +89,7 @@ export const loadTenancy = async ({ parts, people, upload, ago }) => {
       scenes.map((scene, seed) => upload(tenant, drawStreet({ scene, seed }), 'maintenance')),
     );
     const input = requestInput.parse({ ...request, photos, propertyId: home.id });
-    const { id } = await ago(age, () =>
-      db.transaction((tx) => maintenance.create(tx, tenant, input)),
-    );
+    const { id } = await ago(age, () => commit(maintenance.create, tenant, input));
     await ago(age - 10 * MINUTE, handedIn.tasks.sendMaintenanceBatches);
     for (const [index, [status, note]] of steps.entries()) {
       const actor = moveTo(status).by === 'admin' ? home.admin : tenant;

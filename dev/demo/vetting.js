@@ -1,10 +1,9 @@
-import { areaLabel } from '../../rules/areas.js';
-import { listingInput } from '../../rules/listings.js';
 import { HOUR } from '../../rules/time.js';
 import { sql } from '../../server/src/core/sql.js';
 import { drawRoom } from '../art/index.js';
 import { text } from '../art/svg.js';
 import { createRandom } from '../random.js';
+import { postHome } from './acts.js';
 import { REGULARS } from './deskStories.js';
 import { inventHome } from './homes.js';
 import { LOCALITIES } from './places.js';
@@ -42,35 +41,25 @@ const SUSPECTS = [
   { by: 'shalini', place: 'Kothrud', description: 'हवादार घर। केवल ब्राह्मण परिवार के लिए।' },
 ];
 
-export const loadVetting = async ({
-  parts: { db, listings },
-  people,
-  area,
-  upload,
-  ago,
-  runJobs,
-}) => {
+export const loadVetting = async (stage) => {
+  const { parts, people, area, ago, runJobs } = stage;
   const random = createRandom('vetting');
 
   const post = async (owner, { place, ...told }) => {
-    const locality = area(place, 'Pune');
     const usual = { type: '2BHK', usualRent: LOCALITIES.Pune[place] };
-    const { pictures, ...home } = { ...inventHome(usual, random), ...told };
-    const photos = await Promise.all(pictures.map((svg) => upload(owner, svg)));
-    const body = listingInput.parse({
-      ...locality,
-      ...home,
-      areaName: areaLabel(locality),
-      photos,
+    await postHome(stage, {
+      ...inventHome(usual, random),
+      ...told,
+      owner,
+      place: area(place, 'Pune'),
     });
-    await db.transaction((tx) => listings.create(tx, owner, body));
     await runJobs();
   };
 
   const copied = { place: 'Kalyani Nagar', furnishing: 'full', pictures: ORIGINALS };
   await ago(200 * HOUR, () => post(people.landlords[0], copied));
   for (const { by, ...home } of SUSPECTS) {
-    const owner = await db.row(sql`select id from users where name = ${REGULARS[by].name}`);
+    const owner = await parts.db.row(sql`select id from users where name = ${REGULARS[by].name}`);
     await ago(random.int(1, 30) * HOUR, () => post(owner, home));
   }
 };

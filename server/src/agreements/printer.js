@@ -1,18 +1,12 @@
-import { Piscina } from 'piscina';
 import { SECOND } from '../../../rules/time.js';
 import { invalid, unavailable } from '../core/errors.js';
+import { spareThread } from '../core/threads.js';
 
 // Setting type takes time and memory. A thread of its own holds up no request, loads pdfkit and
 // the fonts only when a PDF is asked for, and gives their memory back once none is waiting.
-const printer = new Piscina({
-  filename: new URL('./pdf.js', import.meta.url).href,
-  name: 'pdfOf',
-  minThreads: 0,
-  maxThreads: 1,
+const printer = spareThread(new URL('./pdf.js', import.meta.url), 'pdfOf', {
   resourceLimits: { maxOldGenerationSizeMb: 128, maxYoungGenerationSizeMb: 4 },
 });
-// Unheard, the death of a thread with no PDF in hand would end the process.
-printer.on('error', () => {});
 const PATIENCE = 20 * SECOND;
 
 // pdfkit's work on a word grows with the square of its length.

@@ -1,18 +1,14 @@
 import { buffer } from 'node:stream/consumers';
 import { LRUCache } from 'lru-cache';
-import { Piscina } from 'piscina';
 import { MINUTE } from '../../../rules/time.js';
+import { spareThread } from '../core/threads.js';
 import { idOf } from '../media/service.js';
 import { paymentsIn } from './paymentCodes.js';
 
 const MAX_PAYMENTS = 4;
 
 // A thread of its own, so that searching a photo holds up nobody else's message.
-const decoder = new Piscina({
-  filename: new URL('./qrCodes.js', import.meta.url).href,
-  name: 'qrCodesIn',
-  minThreads: 0,
-  maxThreads: 1,
+const decoder = spareThread(new URL('./qrCodes.js', import.meta.url), 'qrCodesIn', {
   idleTimeout: MINUTE,
 });
 
