@@ -64,6 +64,8 @@ test('the limit on live ads holds under parallel requests', async () => {
   const body = await adBody();
   const posts = Array.from({ length: MAX_LIVE_ADS + 2 }, () => meera.post('/moderation/ads', body));
   assert.deepEqual(await statusesOf(posts), [...Array(MAX_LIVE_ADS).fill(201), 409, 409]);
+  assert.equal((await idsIn(sam.get('/ads'))).length, MAX_LIVE_ADS);
+  assert.equal((await idsIn(sam.get('/ads?limit=3'))).length, 3);
 
   const { id } = await ok(meera.post('/moderation/ads', { ...body, isActive: false }));
   await refused(meera.patch(`/moderation/ads/${id}`, { isActive: true }), 409, 'limit_reached');

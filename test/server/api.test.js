@@ -4,6 +4,7 @@ import { MINUTE } from '../../rules/time.js';
 import { createLog } from '../../server/src/core/log.js';
 import { RATES } from '../../server/src/core/rates.js';
 import { ok, refused } from '../support/client.js';
+import { KHARADI } from '../support/listings.js';
 import { startTestServer } from '../support/testServer.js';
 
 const logLines = [];
@@ -57,6 +58,15 @@ test('past a rate, a refusal says when to try again', async () => {
   assert.equal(status, 429);
   await server.advance(Number(headers.get('retry-after')) * 1000);
   await ok(write());
+});
+
+test('fraud checks leave the rate for estimates untouched', async () => {
+  const dev = await server.signUp('Dev Patil');
+  await server.advance(MINUTE - (server.clock.now() % MINUTE));
+  const check = () => dev.post('/fraud/check', { text: 'Hello' });
+  for (let made = 0; made < RATES.search; made += 1) await ok(check());
+  await refused(check(), 429);
+  await ok(dev.post('/ai/estimate', { ...KHARADI, type: 'PG', furnishing: 'full' }));
 });
 
 test("areas are found as they are typed, the user's city first", async () => {

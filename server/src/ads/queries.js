@@ -10,7 +10,9 @@ export const updateAd = (db, id, changes) =>
 
 export const deleteAd = (db, id) => db.row(sql`delete from ads where id = ${id} returning *`);
 
-export const liveAds = (db) =>
-  db.rows(sql`select * from ads where is_active order by created_at desc, id desc`);
+export const countLiveAds = (db) => db.row(sql`select count(*) from ads where is_active`);
+
+export const pageOfLiveAds = (db, paging) =>
+  pageByTime(db, sql`select * from ads where is_active`, paging);
 
 export const pageOfAds = (db, paging) => pageByTime(db, sql`select * from ads`, paging);

@@ -7,8 +7,14 @@ const forModerators = (schema) => ({ config: { access: 'moderator' }, schema });
 export const adRoutes = async (api, { ads }) => {
   api.get(
     '/ads',
-    { schema: { summary: 'The ads that are on', response: { 200: pageOf(adReply) } } },
-    () => ads.listLive(),
+    {
+      schema: {
+        summary: 'The ads that are on',
+        querystring: pageQuery,
+        response: { 200: pageOf(adReply) },
+      },
+    },
+    ({ query }) => ads.listLive(query),
   );
 
   api.get(

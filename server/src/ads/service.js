@@ -1,12 +1,11 @@
 import { MAX_LIVE_ADS } from '../../../rules/ads.js';
 import { conflict, found } from '../core/errors.js';
-import { wholePage } from '../core/paging.js';
 import * as queries from './queries.js';
 
 export const createAds = ({ db, clock, media, audit }) => {
   const assertRoomForOneMore = async (tx) => {
     await tx.lock('ads');
-    if ((await queries.liveAds(tx)).length >= MAX_LIVE_ADS) {
+    if ((await queries.countLiveAds(tx)).count >= MAX_LIVE_ADS) {
       throw conflict('limit_reached', `${MAX_LIVE_ADS} ads are on already. Turn one off first.`);
     }
   };
@@ -31,7 +30,7 @@ export const createAds = ({ db, clock, media, audit }) => {
     });
 
   return {
-    listLive: async () => wholePage(await queries.liveAds(db)),
+    listLive: (paging) => queries.pageOfLiveAds(db, paging),
 
     listAll: (paging) => queries.pageOfAds(db, paging),
 

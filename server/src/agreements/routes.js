@@ -10,7 +10,7 @@ import { idParams } from '../../../rules/fields.js';
 import { pageOf, pageQuery } from '../../../rules/paging.js';
 
 export const agreementRoutes = async (api, { agreements }) => {
-  const costly = { rate: 'search' };
+  const costly = { rate: 'tool' };
   const one = { params: idParams, response: { 200: agreementReply } };
 
   api.post(

@@ -8,6 +8,7 @@ export const RATES = {
   write: 300,
   upload: 120,
   search: 90,
+  tool: 90,
   socket: 600,
   open: 6000,
   connect: 12_000,

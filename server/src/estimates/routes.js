@@ -7,7 +7,7 @@ export const estimateRoutes = async (api, { estimates }) => {
   api.post(
     '/ai/estimate',
     {
-      config: { rate: 'search' },
+      config: { rate: 'tool' },
       schema: {
         summary: 'Estimate the rent of a home',
         body: estimateInput,
