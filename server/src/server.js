@@ -8,18 +8,18 @@ import { createAi } from './gateways/ai.js';
 import { createApi } from './http/api.js';
 import { serveSockets } from './http/sockets.js';
 import { openDisk } from './media/disk.js';
-import { assembleTopics } from './topics.js';
+import { assembleTopics, TOPICS } from './topics.js';
 
 /**
  * Migrates the database and assembles one node: API, sockets and jobs. The entry point hands in
  * the outside world: `gateways` (`sms`, `push`, `ai`), the `clock` and the `log`.
  */
-export const createServer = async ({ settings, gateways, clock, log }) => {
+export const createServer = async ({ settings, gateways, clock, log, topics = TOPICS }) => {
   const { databaseUrl } = settings;
   await migrate(databaseUrl, log);
   const db = openDatabase(databaseUrl, log);
 
-  const { parts, routes } = assembleTopics({
+  const { parts, routes } = assembleTopics(topics, {
     settings,
     db,
     disk: await openDisk(settings),

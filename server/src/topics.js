@@ -29,7 +29,7 @@ import { shieldTopic } from './shield/index.js';
 import { vettingTopic } from './vetting/index.js';
 
 // Built in this order. Each is handed the services of those above it, under these names.
-const TOPICS = {
+export const TOPICS = {
   audit: auditTopic,
   sessions: sessionsTopic,
   media: mediaTopic,
@@ -92,12 +92,12 @@ const HOOKS = [
 ];
 
 /** Gives `core` with every service added, and `handedIn`, which is complete once all are built. */
-export const assembleTopics = (core) => {
+export const assembleTopics = (topics, core) => {
   const handedIn = Object.fromEntries([...BY_NAME, ...HOOKS].map((kind) => [kind, {}]));
   const parts = { ...core, handedIn };
   const routes = [];
 
-  for (const [name, build] of Object.entries(TOPICS)) {
+  for (const [name, build] of Object.entries(topics)) {
     const topic = build(parts);
     parts[name] = topic.service;
     if (topic.routes) routes.push(topic.routes);

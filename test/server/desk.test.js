@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { after, test } from 'node:test';
 import { idsIn, ok, refused, statusesOf } from '../support/client.js';
+import { confirmFraud } from '../support/fraud.js';
 import { emptyPlace, postListing } from '../support/listings.js';
 import { startTestServer } from '../support/testServer.js';
 
@@ -91,4 +92,12 @@ test("decisions, document views and suspensions are logged, and make the person'
   const { history, caseCounts } = await ok(moderator.get(`/moderation/people/${dev.id}`));
   assert.deepEqual(history, entries.slice(0, 2));
   assert.deepEqual(caseCounts, { open: 0, approved: 0, rejected: 1 });
+});
+
+test('the audit log does not tell a moderator who accused them of fraud', async () => {
+  const accused = await server.newModerator('Kiran Shah');
+  const { id } = await confirmFraud(server, { phone: accused.phone });
+  const logs = async (reader) =>
+    (await ok(reader.get('/moderation/audit'))).items.some(({ targetId }) => targetId === id);
+  assert.deepEqual([await logs(moderator), await logs(accused)], [true, false]);
 });

@@ -3,7 +3,13 @@ import { allOf, sql, values } from '../core/sql.js';
 
 export const insertEntry = (db, entry) => db.rows(sql`insert into audit_log ${values(entry)}`);
 
-export const pageOfEntries = (db, { action, exceptAction, subjectId, ...paging }) =>
+// A moderator whom a fraud report names must not learn here who filed it.
+const doesNotAccuse = (readerId) => sql`
+  not exists (
+    select from fraud_reports f join users reader on reader.phone in (f.phone, f.upi_phone)
+    where f.id = entry.target_id and reader.id = ${readerId})`;
+
+export const pageOfEntries = (db, { action, exceptAction, subjectId, readerId, ...paging }) =>
   pageByTime(
     db,
     sql`
@@ -15,6 +21,7 @@ export const pageOfEntries = (db, { action, exceptAction, subjectId, ...paging }
         action && sql`action = ${action}`,
         exceptAction && sql`action <> ${exceptAction}`,
         subjectId && sql`subject_id = ${subjectId}`,
+        readerId && doesNotAccuse(readerId),
       )}`,
     paging,
   );

@@ -12,6 +12,6 @@ export const auditRoutes = async (api, { audit }) => {
         response: { 200: pageOf(auditEntryReply) },
       },
     },
-    ({ query }) => audit.list(query),
+    ({ user, query }) => audit.list(user, query),
   );
 };

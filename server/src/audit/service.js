@@ -6,7 +6,7 @@ export const createAudit = ({ db, clock }) => ({
   /** `entry` is `{actorId, action, targetType, targetId, subjectId, note}`. */
   record: (tx, entry) => queries.insertEntry(tx, { ...entry, createdAt: clock.now() }),
 
-  list: (query) => queries.pageOfEntries(db, query),
+  list: (reader, query) => queries.pageOfEntries(db, { ...query, readerId: reader.id }),
 
   /** What moderators last decided about a person. */
   historyOf: async (subjectId) => {

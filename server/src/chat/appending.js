@@ -1,7 +1,6 @@
 import DataLoader from 'dataloader';
 import { ALERT_GAP } from '../../../rules/chat.js';
 import { empty, join, raw, sql } from '../core/sql.js';
-import { isInRegister } from '../shield/register.js';
 import { closedReason, forEachSide } from './queries.js';
 
 const MOST_TOGETHER = 50;
@@ -15,7 +14,7 @@ const countForRecipient = (mine) => sql`
 
 // Takes each thread's next `seq`, stores its first draft and queues the push. The drafts come
 // through a subquery so that the planner, not knowing how many there are, keeps one plan.
-const appending = (ifLocked) => sql`
+const appending = ({ isInRegister }, ifLocked) => sql`
   with draft as (
     select distinct on ("threadId") place, fields.*
     from unnest((select $1::json[])) with ordinality given (draft, place),
@@ -48,19 +47,14 @@ const appending = (ifLocked) => sql`
       'alertRecipient', json_build_object('threadId', t.id, 'userId', recipient_id))).id
     end as alert_job_id`;
 
-const WAITING = appending(empty).text;
-const SKIPPING = appending(sql`skip locked`).text;
+/** Each way of storing a message gives nothing if it is a repeat or the sender may not write there. */
+export const createAppender = ({ db, log, shield }) => {
+  const waiting = appending(shield, empty).text;
+  const skipping = appending(shield, sql`skip locked`).text;
+  const appendAlone = (tx, draft) => tx.row({ text: waiting, values: [[draft]] });
 
-/** Gives nothing if the message is a repeat or the sender may not write there. */
-export const appendMessage = (db, draft) => db.row({ text: WAITING, values: [[draft]] });
-
-/**
- * The same, with one statement and one commit for all messages that arrive together. Any that it
- * does not store is tried alone, so a busy thread or a faulty message holds up no other.
- */
-export const createAppender = ({ db, log }) => {
   const appendAll = async (drafts) => {
-    const rows = await db.rows({ text: SKIPPING, values: [drafts] }).catch((err) => {
+    const rows = await db.rows({ text: skipping, values: [drafts] }).catch((err) => {
       if (drafts.length === 1) throw err;
       log.warn({ err }, 'messages not stored together');
       return [];
@@ -72,5 +66,13 @@ export const createAppender = ({ db, log }) => {
     maxBatchSize: MOST_TOGETHER,
     batchScheduleFn: setImmediate,
   });
-  return async (draft) => (await together.load(draft)) ?? appendMessage(db, draft);
+
+  return {
+    appendAlone,
+    /**
+     * One statement and one commit serve all messages that arrive together. Any that it does not
+     * store is tried alone, so a busy thread or a faulty message holds up no other.
+     */
+    appendWithOthers: async (draft) => (await together.load(draft)) ?? appendAlone(db, draft),
+  };
 };

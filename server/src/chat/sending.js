@@ -1,7 +1,6 @@
 import { CLOSED_REASONS } from '../../../rules/chat.js';
 import { forbidden, found } from '../core/errors.js';
-import { withVerdicts } from '../shield/verdicts.js';
-import { appendMessage, createAppender } from './appending.js';
+import { createAppender } from './appending.js';
 import { findSent } from './messageQueries.js';
 import { findOpenReport, findThread } from './queries.js';
 import { audienceWhen } from './reports.js';
@@ -11,10 +10,10 @@ export const closedRefusal = (reason) =>
 
 /** Gives `send(user, message)`, which stores it once however often it comes, and gives the ack. */
 export const createSending = ({ db, clock, log, media, shield }, tell) => {
-  const appendText = createAppender({ db, log });
+  const { appendAlone, appendWithOthers } = createAppender({ db, log, shield });
   const appendWithImage = (draft) =>
     db.transaction(async (tx) => {
-      const stored = await appendMessage(tx, draft);
+      const stored = await appendAlone(tx, draft);
       if (!stored) return undefined;
       await media.attach(tx, {
         recordId: stored.id,
@@ -28,7 +27,7 @@ export const createSending = ({ db, clock, log, media, shield }, tell) => {
     });
 
   const announce = async (recipientId, stored) => {
-    const [received] = await withVerdicts(db, recipientId, [stored]);
+    const [received] = await shield.withVerdicts(db, recipientId, [stored]);
     if (!received.verdict) return tell([stored.senderId, recipientId], 'message:new', received);
     const { verdict, ...sent } = received;
     tell([stored.senderId], 'message:new', sent);
@@ -40,7 +39,7 @@ export const createSending = ({ db, clock, log, media, shield }, tell) => {
     const payments = imageUrl && (await shield.paymentsInPhoto(user, imageUrl));
     const content = { threadId, clientId, text, imageUrl, payments, senderId: user.id };
     const draft = { now: clock.now().toISOString(), ...content };
-    const stored = await (imageUrl ? appendWithImage(draft) : appendText(draft));
+    const stored = await (imageUrl ? appendWithImage(draft) : appendWithOthers(draft));
 
     if (stored) {
       const { id, seq, sentAt, senderName, isSenderInRegister, recipientId } = stored;
