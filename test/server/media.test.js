@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { randomBytes } from 'node:crypto';
 import { readdir } from 'node:fs/promises';
 import { after, test } from 'node:test';
 import sharp from 'sharp';
@@ -44,6 +45,15 @@ test('a large photo gets a display size and a thumbnail', async () => {
   );
   const widthOf = async (path) => (await sharp(await ok(lata.get(path))).metadata()).width;
   assert.deepEqual([await widthOf(url), await widthOf(thumbnailOf(url))], [1600, 640]);
+});
+
+test('even the busiest picture has a thumbnail of at most 25 KB', async () => {
+  const raw = { width: 400, height: 400, channels: 3 };
+  const noise = sharp(randomBytes(400 * 400 * 3), { raw })
+    .resize(800)
+    .jpeg();
+  const url = await lata.upload('photo', await noise.toBuffer());
+  assert.ok((await ok(lata.get(thumbnailOf(url)))).length <= 25_000);
 });
 
 test('what is not a whole photo is refused by its field', async () => {

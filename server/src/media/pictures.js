@@ -13,7 +13,15 @@ export const SIZES = {
 };
 
 const PHOTO_FORMATS = ['jpeg', 'png', 'webp', 'heif', 'gif'];
-const THUMB_SIDE = 640;
+const MAX_THUMB_BYTES = 25_000;
+// Tried in turn until one fits: a busy picture gives up some quality, and then some size.
+const THUMB_STEPS = [
+  { side: 640, quality: 62 },
+  { side: 640, quality: 40 },
+  { side: 540, quality: 36 },
+  { side: 420, quality: 32 },
+  { side: 240, quality: 32 },
+];
 
 const MAX_DECODING_BYTES = 110e6;
 const HEAVY_DECODING_BYTES = 20e6;
@@ -47,6 +55,12 @@ const assertWithinLimits = (header) => {
 
 const within = (side) => ({ width: side, height: side, fit: 'inside', withoutEnlargement: true });
 
+const renderThumb = async (display, [{ side, quality }, ...smaller] = THUMB_STEPS) => {
+  const thumb = await sharp(display).resize(within(side)).webp({ quality, effort: 2 }).toBuffer();
+  const isFinal = thumb.length <= MAX_THUMB_BYTES || smaller.length === 0;
+  return isFinal ? thumb : renderThumb(display, smaller);
+};
+
 /** Each of SIZES from an upload: upright, and with none of its metadata. */
 export const renderSizes = async (bytes) => {
   const upload = () => sharp(bytes, { limitInputPixels: false, failOn: 'error' });
@@ -70,9 +84,5 @@ export const renderSizes = async (bytes) => {
       .catch(() => Promise.reject(unreadable()));
   const isHeavy = decodingBytes(header) > HEAVY_DECODING_BYTES;
   const display = await (isHeavy ? oneAtATime(decode) : decode());
-  const thumb = await sharp(display)
-    .resize(within(THUMB_SIDE))
-    .webp({ quality: 62, effort: 2 })
-    .toBuffer();
-  return { display, thumb };
+  return { display, thumb: await renderThumb(display) };
 };
