@@ -5,6 +5,7 @@ import { useParts } from '../context/parts';
 import { agreementsApi } from '../services/agreements';
 import { dropUnsaved, keepUnsaved, NEW_DRAFT, readUnsaved } from '../stores/agreements';
 import { toast } from '../utils/toast';
+import { useChange } from './changes';
 import { findInLists, usePagedQuery } from './paging';
 
 const LIST = ['agreements', 'list'];
@@ -57,15 +58,10 @@ export const useSaveAgreement = (id, onSaved) => {
 
 export const useRemoveAgreement = () => {
   const queryClient = useQueryClient();
-  return useMutation({
-    mutationFn: async (id) => id === NEW_DRAFT || agreementsApi.remove(id),
-    onSuccess: (_, id) => {
-      dropUnsaved(id);
-      queryClient.removeQueries({ queryKey: recordKey(id) });
-      queryClient.invalidateQueries({ queryKey: LIST });
-      toast.done('Deleted');
-    },
-    onError: toast.failed,
+  const remove = async (id) => id === NEW_DRAFT || agreementsApi.remove(id);
+  return useChange(LIST, remove, 'Agreement deleted', (id) => {
+    dropUnsaved(id);
+    queryClient.removeQueries({ queryKey: recordKey(id) });
   });
 };
 

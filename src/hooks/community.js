@@ -2,17 +2,16 @@ import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { commentInput, postFormInput } from '../../rules/community';
 import { communityApi } from '../services/community';
 import { toast } from '../utils/toast';
+import { useChange, useRefresh } from './changes';
 import { useServerForm } from './forms';
 import { findInLists, usePagedQuery } from './paging';
 
+const COMMUNITY = ['community'];
 const FEEDS = ['community', 'feed'];
 const postKey = (id) => ['community', 'post', id];
 const meta = { stored: true, live: true };
 
-export const useRefreshCommunity = () => {
-  const queryClient = useQueryClient();
-  return () => queryClient.invalidateQueries({ queryKey: ['community'] });
-};
+export const useRefreshCommunity = () => useRefresh(COMMUNITY);
 
 export const useFeed = ({ areaKey, tag }) =>
   usePagedQuery({
@@ -69,23 +68,11 @@ export const useLikes = (post) => {
   };
 };
 
-const useRemoval = (mutationFn, message, onDone) => {
-  const refresh = useRefreshCommunity();
-  return useMutation({
-    mutationFn,
-    onSuccess: () => {
-      toast.done(message);
-      onDone?.();
-      refresh();
-    },
-    onError: toast.failed,
-  }).mutate;
-};
-
 export const useRemovePost = (onDone) =>
-  useRemoval(communityApi.removePost, 'Post deleted', onDone);
+  useChange(COMMUNITY, communityApi.removePost, 'Post deleted', onDone).mutate;
 
-export const useRemoveComment = () => useRemoval(communityApi.removeComment, 'Comment deleted');
+export const useRemoveComment = () =>
+  useChange(COMMUNITY, communityApi.removeComment, 'Comment deleted').mutate;
 
 export const usePostForm = ({ areaKey, areaName, onDone }) => {
   const refresh = useRefreshCommunity();

@@ -14,7 +14,7 @@ const DOCUMENT = 'deskDocument';
 const UNKEPT = { staleTime: 0, gcTime: 0 };
 const WATCHED = { ...UNKEPT, refetchInterval: CLAIM_LIFETIME / 6 };
 
-const useRefresh = () => {
+const useRefreshDesk = () => {
   const queryClient = useQueryClient();
   return (...key) => queryClient.invalidateQueries({ queryKey: [DESK, ...key] });
 };
@@ -39,7 +39,7 @@ export const useCase = (id) =>
 
 /** Which kind and case are open, and the ways to leave it. `lastOutcome` words the latest decision. */
 export const useCaseWalk = () => {
-  const refresh = useRefresh();
+  const refresh = useRefreshDesk();
   const [place, setPlace] = useState({ kind: null, caseId: null });
   const { kind, caseId } = place;
   const [lastOutcome, setLastOutcome] = useState(null);
@@ -112,7 +112,7 @@ export const useManagedAds = () =>
 
 /** Calls that change people and ads. Even a refusal may mean news, so each refreshes the desk. */
 export const useDeskChanges = () => {
-  const refresh = useRefresh();
+  const refresh = useRefreshDesk();
   const refreshing =
     (call) =>
     (...args) =>

@@ -1,5 +1,6 @@
-import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import { estimatesApi } from '../services/estimates';
+import { useRefresh } from './changes';
 
 const RECENT = ['estimates'];
 const RECENT_SHOWN = 10;
@@ -13,10 +14,10 @@ export const useRecentEstimates = () =>
 
 /** Gives `ask(home, attemptKey)`. */
 export const useAskEstimate = () => {
-  const queryClient = useQueryClient();
+  const refresh = useRefresh(RECENT);
   return async (home, attemptKey) => {
     const estimate = await estimatesApi.ask(home, attemptKey);
-    queryClient.invalidateQueries({ queryKey: RECENT });
+    refresh();
     return estimate;
   };
 };

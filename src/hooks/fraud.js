@@ -1,5 +1,5 @@
-import { useQueryClient } from '@tanstack/react-query';
 import { fraudApi } from '../services/fraud';
+import { useRefresh } from './changes';
 import { usePagedQuery } from './paging';
 
 const FRAUD = ['fraud'];
@@ -20,10 +20,10 @@ export const useMyFraudReports = () => useMine('reports', fraudApi.myReports);
 export const useMyFraudDisputes = () => useMine('disputes', fraudApi.myDisputes);
 
 const useFiling = (send) => {
-  const queryClient = useQueryClient();
+  const refresh = useRefresh(FRAUD);
   return async (body, attemptKey) => {
     await send(body, attemptKey);
-    await queryClient.invalidateQueries({ queryKey: FRAUD });
+    await refresh();
   };
 };
 

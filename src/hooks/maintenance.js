@@ -2,7 +2,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { moveInput, requestInput } from '../../rules/maintenance';
 import { maintenanceApi } from '../services/maintenance';
 import { useServerForm } from './forms';
-import { recordKey, useRefreshTenancy, useTenancyList, useTenancyRecord } from './properties';
+import { recordKey, useRefreshTenancy, useTenancyList, useTenancyRecord } from './tenancy';
 
 export const useRequests = (filters) => useTenancyList('requests', maintenanceApi, filters);
 

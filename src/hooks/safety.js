@@ -1,17 +1,15 @@
-import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import { withAreaName } from '../../rules/neighbourhood';
 import { safetyReportInput } from '../../rules/safety';
 import { safetyApi } from '../services/safety';
+import { useRefresh } from './changes';
 import { useServerForm } from './forms';
 import { usePagedQuery } from './paging';
 
 const meta = { stored: true, live: true };
 const reportFormInput = withAreaName(safetyReportInput);
 
-export const useRefreshSafety = () => {
-  const queryClient = useQueryClient();
-  return () => queryClient.invalidateQueries({ queryKey: ['safety'] });
-};
+export const useRefreshSafety = () => useRefresh(['safety']);
 
 export const useAreaScore = (areaKey) =>
   useQuery({

@@ -6,6 +6,9 @@ import { MINUTE } from '../../rules/time';
 /** "5 Mar 2027", from a calendar date or a time. */
 export const formatDate = (iso) => format(parseISO(iso), 'd MMM yyyy');
 
+/** "5 Mar 2027, 4:30 pm". */
+export const formatMoment = (time) => format(time, 'd MMM yyyy, h:mm aaa');
+
 /** "Mar 2027", from "2027-03". */
 export const formatMonth = (iso) => format(parseISO(iso), 'MMM yyyy');
 

@@ -135,6 +135,8 @@ test('edits outlast a restart, go only when asked, and cannot remove the disclai
 
   await rewrite('Home 🏠');
   await tap(page, 'Share');
+  await see(page, 'Save and share');
+  await checkScreen(page, 'agreement-sharing');
   await tap(page, /^Share as PDF/);
   await see(page, 'The PDF cannot print “🏠”');
   await expect(editor).toHaveText(`${DISCLAIMER}Home 🏠`);
@@ -177,11 +179,14 @@ test('a first save whose reply is lost, then an edit and a second, leave one agr
   openApp,
 }) => {
   const asha = await server.signUp('Asha Rao');
-  const page = await openApp(
-    asha,
-    '/new-agreement?address=Kochi&licensorName=Asha&licenseeName=Ravi',
-  );
-  await fill(page, { 'Monthly rent': '9000', Deposit: '0' });
+  const page = await openApp(asha, '/new-agreement');
+  await fill(page, {
+    'Licensor (owner)': 'Asha',
+    'Licensee (tenant)': 'Ravi',
+    'Property address': 'Kochi',
+    'Monthly rent': '9000',
+    Deposit: '0',
+  });
   await tap(page, 'Generate');
   const loseReply = (route) => route.fetch().then(() => route.abort());
   await page.route('**/agreements', loseReply, { times: 1 });

@@ -53,6 +53,7 @@ test('neighbours post, like, comment, filter, delete and block', async ({ server
   await fill(page, { 'Your post': text, 'Other tags': '#Sunday Market' });
   await tap(page, 'food', 'checkbox');
   await addPhotos(page, 'Add photo', [drawStreet({ scene: 'market', seed: 1 })]);
+  await checkScreen(page, 'new-post');
   await tap(page, 'Post');
   await tap(page, '#sunday market', 'link');
   await see(page, 'In and around Kharadi');

@@ -72,6 +72,7 @@ test('a moderator clears one case of each kind by keyboard', async ({ server, op
   await page.keyboard.up('a');
   await press(page, 'r', '0', 'Enter');
   await see(page, 'Give a reason');
+  await checkScreen(page, 'desk-reasons');
   await press(page, 'Escape', 'r', '0');
   await page.keyboard.type('Add 1 real photo, and an area.');
   await press(page, 'Enter');
@@ -89,6 +90,7 @@ test('a moderator clears one case of each kind by keyboard', async ({ server, op
     ['No water on Thursday', 'Keep', 'a'],
   ]) {
     await reach(page, text, approval);
+    if (/Pay me|paid it/.test(text)) await checkScreen(page, `desk-${approval}`);
     await press(page, ...keys);
   }
   await see(page, 'Nothing is waiting');
@@ -155,6 +157,10 @@ test('a moderator is steered past a colleague, and moves on when beaten to a cas
   await expect(page.getByRole('button', { name: 'Approve' })).toBeDisabled();
   await tap(page, 'Retry');
   await reach(page, 'Dev Patil', 'Approve');
+  const id = page.getByRole('img', { name: 'ID', exact: true });
+  const { width } = await id.boundingBox();
+  await tap(page, 'Zoom in: ID');
+  await expect.poll(async () => (await id.boundingBox()).width).toBeGreaterThan(1.2 * width);
   await tap(page, 'Their audit log');
   await see(page, 'Document viewed · Dev Patil');
   await tap(page, 'Queue', 'tab');
@@ -175,8 +181,10 @@ test('on a phone, a moderator suspends, restores, runs an ad and reads the log',
   await tap(page, 'Find');
   await tap(page, 'Suspend');
   await choose(page, 'You abused or harassed other people.');
+  await checkScreen(page, 'desk-suspend');
   await tap(page, 'Suspend now');
   await see(page, /^Suspended on/);
+  await checkScreen(page, 'desk-person');
   await refused(asha.get('/ads'), 403, 'suspended');
   await tap(page, 'Restore');
   await choose(page, /^Your suspension is over/);
@@ -186,8 +194,10 @@ test('on a phone, a moderator suspends, restores, runs an ad and reads the log',
   await tap(page, 'New ad');
   await addPhotos(page, 'Add banner', [drawAd({ index: 0 })]);
   await fill(page, { 'What it says': 'Movers from ₹2,999', Link: 'https://example.com/move' });
+  await checkScreen(page, 'desk-ad-form');
   await tap(page, 'Save ad');
   await see(page, 'Turn off');
+  await checkScreen(page, 'desk-ads');
   expect((await ok(asha.get('/ads'))).items).toMatchObject([{ title: 'Movers from ₹2,999' }]);
   await tap(page, 'Turn off');
   await see(page, 'Turn on');

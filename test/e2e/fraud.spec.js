@@ -87,6 +87,7 @@ test('a report is sent and confirmed, and the person named disputes it and is cl
   const theirs = await openApp(nitin, '/my-fraud-reports');
   await tap(theirs, 'This is my number. Dispute it');
   await fill(theirs, { 'Why the entry is wrong': 'I got this SIM only last month.' });
+  await checkScreen(theirs, 'fraud-dispute');
   await tap(theirs, 'Send dispute');
   await see(theirs, 'Under review');
 

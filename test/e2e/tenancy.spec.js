@@ -10,7 +10,7 @@ import {
 } from '../support/tenancy.js';
 import { expect, test } from './support/fixtures.js';
 import { checkScreen } from './support/screens.js';
-import { addPhotos, choose, fill, see, seeNo, tap } from './support/steps.js';
+import { addPhotos, choose, field, fill, see, seeNo, tap } from './support/steps.js';
 
 test('a landlord adds a property and invites a tenant, who accepts and later leaves', async ({
   server,
@@ -25,24 +25,37 @@ test('a landlord adds a property and invites a tenant, who accepts and later lea
   await see(landlord, 'No properties yet');
   await tap(landlord, 'Add a property');
   await fill(landlord, { Address: ADDRESS });
+  await checkScreen(landlord, 'property-address');
   await tap(landlord, 'Save');
 
   await tap(landlord, 'Invite a tenant');
   await fill(landlord, { "Tenant's mobile number": '098220 12345' });
+  await checkScreen(landlord, 'property-invite');
   await tap(landlord, 'Send invite');
   await see(landlord, '+91 98220 12345');
   await seeNo(landlord, 'Ananya');
   await checkScreen(landlord, 'property');
 
   await see(tenant, ADDRESS);
+  await checkScreen(tenant, 'invited');
   await tap(tenant, 'Accept');
   await see(landlord, /^Ananya$/);
+
+  await tap(landlord, 'Draft an agreement');
+  await expect(field(landlord, 'Licensor (owner)')).toHaveValue('Rajesh Kulkarni');
+  await expect(field(landlord, 'Licensee (tenant)')).toHaveValue('Ananya');
+  await expect(field(landlord, 'Property address')).toHaveValue(ADDRESS);
+  await tap(landlord, 'Back');
 
   await tap(tenant, 'End tenancy with Rajesh');
   await tap(tenant, 'Yes, end it');
   await see(landlord, 'Invite whoever lives here');
   await see(tenant, 'Your tenancies');
   await seeNo(tenant, 'You are invited');
+
+  await tap(landlord, 'Back');
+  await see(landlord, 'No tenants');
+  await checkScreen(landlord, 'properties');
 });
 
 test('acceptance 7: an emergency is pushed to the admin, who sees it as open', async ({
@@ -61,6 +74,7 @@ test('acceptance 7: an emergency is pushed to the admin, who sees it as open', a
   await choose(tenantPage, 'Emergency');
   await fill(tenantPage, { Description: 'The pipe under the sink has burst.' });
   await addPhotos(tenantPage, 'Add photo', [drawStreet({ scene: 'leakingTap', seed: 1 })]);
+  await checkScreen(tenantPage, 'new-request');
   await tap(tenantPage, 'Send request');
   await see(tenantPage, /^Reported$/);
 
@@ -68,6 +82,8 @@ test('acceptance 7: an emergency is pushed to the admin, who sees it as open', a
   expect(server.push.sentTo(admin.id)).toMatchObject([
     { urgency: 'emergency', title: expect.stringContaining('Plumbing') },
   ]);
+  await see(adminPage, 'has burst');
+  await checkScreen(adminPage, 'requests');
   await tap(adminPage, /^Plumbing.*has burst.*Open.*Emergency/);
   await expect(adminPage.getByLabel('Open photo 1').locator('img')).toHaveJSProperty(
     'naturalWidth',
@@ -77,6 +93,7 @@ test('acceptance 7: an emergency is pushed to the admin, who sees it as open', a
 
   await tap(adminPage, 'Acknowledge');
   await fill(adminPage, { Note: 'The plumber is on his way.' });
+  await checkScreen(adminPage, 'request-move');
   await tap(adminPage, 'Confirm');
   await see(adminPage, 'Start work');
   await expect(tenantPage.getByRole('list')).toContainText('The plumber is on his way.');

@@ -38,7 +38,7 @@ const Byline = ({ noun, written: { id, author, areaName, createdAt }, size, onDe
     >
       {author.id === me.id ? (
         <IconButton
-          icon="trash-can-outline"
+          icon="delete-outline"
           label={`Delete this ${noun}`}
           color={colors.muted}
           onPress={askToDelete}

@@ -13,7 +13,7 @@ import PostPhotos from './PostPhotos';
 
 const LINES_IN_A_FEED = 6;
 
-const Action = ({ icon, iconColor, label, ...props }) => (
+const Reaction = ({ icon, iconColor, label, ...props }) => (
   <Touchable style={styles.target} {...props}>
     <Icon name={icon} color={iconColor} />
     <Text variant="label" color={colors.secondary}>
@@ -26,14 +26,14 @@ const Reactions = ({ post, onComment }) => {
   const { isLiked, likeCount, toggle } = useLikes(post);
   return (
     <Row gap={20} wrap style={styles.reactions}>
-      <Action
+      <Reaction
         icon={isLiked ? 'heart' : 'heart-outline'}
         iconColor={isLiked ? colors.heart : colors.secondary}
         label={likeCount > 0 ? counted(likeCount, 'like') : 'Like'}
         aria-label={`${isLiked ? 'Unlike' : 'Like'}, ${counted(likeCount, 'like')}`}
         onPress={toggle}
       />
-      <Action
+      <Reaction
         icon="comment-outline"
         label={post.commentCount > 0 ? counted(post.commentCount, 'comment') : 'Comment'}
         onPress={onComment}

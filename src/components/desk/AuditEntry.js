@@ -1,9 +1,9 @@
 import { describeDeed } from '../../../rules/audit';
+import { formatMoment } from '../../utils/format';
 import IconDisc from '../common/IconDisc';
 import Row from '../common/Row';
 import Stack from '../common/Stack';
 import Text from '../common/Text';
-import { formatMoment } from './formatMoment';
 
 const LOOKS = {
   approve: { icon: 'check', tone: 'verified' },

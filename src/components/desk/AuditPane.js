@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { AUDIT_ACTIONS } from '../../../rules/audit';
 import { useAuditLog } from '../../hooks/desk';
 import { useShowSection } from '../../hooks/deskControls';
+import AllOrOne from '../common/AllOrOne';
 import Card from '../common/Card';
 import Chip from '../common/Chip';
 import ChipBar from '../common/ChipBar';
@@ -23,7 +24,6 @@ const AuditPane = ({ personId }) => {
 
   const filters = (
     <>
-      {' '}
       {personId && (
         <Chip
           icon="close"
@@ -34,15 +34,7 @@ const AuditPane = ({ personId }) => {
         />
       )}
       <ChipBar>
-        {[[null, 'All'], ...Object.entries(AUDIT_ACTIONS)].map(([value, label]) => (
-          <Chip
-            key={label}
-            role="radio"
-            label={label}
-            selected={value === action}
-            onPress={() => setAction(value)}
-          />
-        ))}
+        <AllOrOne options={AUDIT_ACTIONS} value={action} onChange={setAction} />
       </ChipBar>
     </>
   );

@@ -69,8 +69,8 @@ const OpenCase = ({ theCase, ...actions }) => {
           {reasons.length > 0 && (
             <Notice
               tone="caution"
-              icon="robot-outline"
-              title="From the automatic check"
+              icon="text-search"
+              title="Why this needs a look"
               message={reasons.join('\n')}
             />
           )}

@@ -1,6 +1,6 @@
 import { CASE_KINDS, MAX_COUNTED_CASES } from '../../../rules/moderation';
 import { groupDigits } from '../../../rules/money';
-import Chip from '../common/Chip';
+import AllOrOne from '../common/AllOrOne';
 import ChipBar from '../common/ChipBar';
 
 const tally = (kinds) => {
@@ -10,15 +10,14 @@ const tally = (kinds) => {
 
 const KindChips = ({ counts, kind: chosen, onChange }) => (
   <ChipBar>
-    {[[null, 'All'], ...Object.entries(CASE_KINDS)].map(([kind, name]) => (
-      <Chip
-        key={name}
-        role="radio"
-        label={counts ? `${name} · ${tally(kind ? [counts[kind]] : Object.values(counts))}` : name}
-        selected={kind === chosen}
-        onPress={() => onChange(kind)}
-      />
-    ))}
+    <AllOrOne
+      options={CASE_KINDS}
+      value={chosen}
+      onChange={onChange}
+      describe={(name, kind) =>
+        counts ? `${name} · ${tally(kind ? [counts[kind]] : Object.values(counts))}` : name
+      }
+    />
   </ChipBar>
 );
 

@@ -1,4 +1,3 @@
-import { useContext, useEffect, useRef } from 'react';
 import {
   COMPARABLE_DAYS,
   COMPARABLE_KM,
@@ -12,10 +11,10 @@ import { counted } from '../../../rules/text';
 import { colors } from '../../theme';
 import { formatDate } from '../../utils/format';
 import Card from '../common/Card';
-import IconDisc from '../common/IconDisc';
+import DiscLine from '../common/DiscLine';
 import Pill from '../common/Pill';
+import Revealed from '../common/Revealed';
 import Row from '../common/Row';
-import { RevealContext } from '../common/Scroller';
 import Stack from '../common/Stack';
 import Text from '../common/Text';
 import { describeHome } from './describeHome';
@@ -43,30 +42,14 @@ const Headline = ({ title, detail, rent, variant }) => (
   </Stack>
 );
 
-const Finding = ({ icon, title, detail }) => (
-  <Row gap={12}>
-    <IconDisc icon={icon} size={38} />
-    <Stack gap={0} grow>
-      <Text variant="strong">{title}</Text>
-      <Text variant="meta">{detail}</Text>
-    </Stack>
-  </Row>
-);
-
 /** Place it in a Scroller, which brings each new estimate into sight. */
 const EstimateResult = ({ estimate }) => {
   const { median, demand, comparables, lowConfidence, littleData, tailored, createdAt } = estimate;
   const { title, details } = describeHome(estimate);
   const { icon, inquiries } = DEMAND_LOOKS[demand];
-  const reveal = useContext(RevealContext);
-  const frame = useRef(null);
-
-  useEffect(() => {
-    reveal(frame.current);
-  }, [reveal, estimate]);
 
   return (
-    <Stack ref={frame} collapsable={false} aria-live="polite">
+    <Revealed subject={estimate} aria-live="polite">
       <Card>
         {lowConfidence && <Pill tone="caution" icon="alert-outline" label="Low confidence" />}
         <Headline
@@ -95,7 +78,7 @@ const EstimateResult = ({ estimate }) => {
         </Card>
       )}
       <Card>
-        <Finding
+        <DiscLine
           icon={icon}
           title={littleData ? `${DEMANDS[demand]} (little data)` : DEMANDS[demand]}
           detail={
@@ -104,14 +87,14 @@ const EstimateResult = ({ estimate }) => {
               : `${inquiries} inquiries a listing in ${DEMAND_DAYS} days`
           }
         />
-        <Finding
+        <DiscLine
           icon="home-group"
           title={counted(comparables, 'comparable listing')}
           detail={`Within ${COMPARABLE_KM} km, from the last ${COMPARABLE_DAYS} days`}
         />
       </Card>
       <Text variant="meta">{ESTIMATE_DISCLAIMER}</Text>
-    </Stack>
+    </Revealed>
   );
 };
 

@@ -39,9 +39,9 @@ const RangeBar = ({ range: { low, median, high }, pin }) => {
         <View style={[styles.band, { left: inset(median - low), right: inset(high - median) }]} />
         <View style={styles.mark} />
       </View>
-      <Row gap={0} align="flex-start">
+      <Row gap={6} align="flex-start" wrap>
         {figures.map(([name, rent]) => (
-          <Stack key={name} gap={0} grow>
+          <Stack key={name} gap={0} style={styles.figure}>
             <Text variant="strong" align="center">
               {formatRupees(rent)}
             </Text>
@@ -57,6 +57,8 @@ const RangeBar = ({ range: { low, median, high }, pin }) => {
 
 const styles = StyleSheet.create({
   pin: { alignItems: 'center', marginBottom: -14, marginLeft: -PIN_WIDTH / 2, width: PIN_WIDTH },
+  // An amount too wide for its third moves to the next line whole.
+  figure: { flexGrow: 1, minWidth: '30%' },
   track: {
     alignItems: 'center',
     backgroundColor: colors.border,

@@ -1,9 +1,6 @@
 import Card from '../common/Card';
-import IconDisc from '../common/IconDisc';
-import Row from '../common/Row';
+import DiscLine from '../common/DiscLine';
 import Section from '../common/Section';
-import Stack from '../common/Stack';
-import Text from '../common/Text';
 
 /** By the code of each scam signal. */
 export const TRICKS = {
@@ -22,12 +19,7 @@ const KnownTricks = () => (
   <Section title="Tricks to watch for">
     <Card>
       {Object.values(TRICKS).map(({ icon, title }) => (
-        <Row key={title} gap={12}>
-          <IconDisc icon={icon} tone="caution" size={34} />
-          <Stack grow>
-            <Text>{title}</Text>
-          </Stack>
-        </Row>
+        <DiscLine key={title} icon={icon} tone="caution" text={title} />
       ))}
     </Card>
   </Section>

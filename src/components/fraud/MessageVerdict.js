@@ -1,10 +1,9 @@
-import { useContext, useEffect, useRef } from 'react';
 import { tones } from '../../theme';
 import Card from '../common/Card';
+import DiscLine from '../common/DiscLine';
 import Icon from '../common/Icon';
-import IconDisc from '../common/IconDisc';
+import Revealed from '../common/Revealed';
 import Row from '../common/Row';
-import { RevealContext } from '../common/Scroller';
 import Stack from '../common/Stack';
 import Text from '../common/Text';
 import { TRICKS } from './KnownTricks';
@@ -39,13 +38,7 @@ const Signal = ({ code, message }) => {
   const { icon, title, tone = 'caution' } = TRICKS[code] ?? IN_REGISTER;
   return (
     <Card>
-      <Row gap={12} align="flex-start">
-        <IconDisc icon={icon} tone={tone} size={34} />
-        <Stack gap={2} grow>
-          <Text variant="strong">{title}</Text>
-          <Text variant="meta">{message}</Text>
-        </Stack>
-      </Row>
+      <DiscLine icon={icon} tone={tone} align="flex-start" title={title} detail={message} />
     </Card>
   );
 };
@@ -53,14 +46,9 @@ const Signal = ({ code, message }) => {
 const MessageVerdict = ({ risk, signals }) => {
   const { tone, icon, title, advice } = VERDICTS[risk];
   const color = tones[tone].text;
-  const reveal = useContext(RevealContext);
-  const frame = useRef(null);
-  useEffect(() => {
-    reveal(frame.current);
-  }, [reveal]);
 
   return (
-    <Stack ref={frame} collapsable={false} role="alert">
+    <Revealed role="alert">
       <Card tone={tone}>
         <Row gap={12}>
           <Icon name={icon} size={34} color={color} />
@@ -77,7 +65,7 @@ const MessageVerdict = ({ risk, signals }) => {
       {signals.map((signal) => (
         <Signal key={signal.message} {...signal} />
       ))}
-    </Stack>
+    </Revealed>
   );
 };
 

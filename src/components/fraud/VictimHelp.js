@@ -23,6 +23,7 @@ const VictimHelp = () => (
           role="link"
           variant="secondary"
           size="sm"
+          grow
           onPress={() => openURL(url).catch(() => toast.failed(UNOPENED))}
           {...button}
         />

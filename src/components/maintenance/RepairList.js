@@ -1,12 +1,10 @@
 import { useState } from 'react';
 import { STAGES } from '../../../rules/maintenance';
 import { useRequests } from '../../hooks/maintenance';
-import Chip from '../common/Chip';
+import AllOrOne from '../common/AllOrOne';
 import PagedList from '../common/PagedList';
 import Row from '../common/Row';
 import RepairCard from './RepairCard';
-
-const FILTERS = [[undefined, 'All'], ...Object.entries(STAGES)];
 
 const NONE_IN_STAGE = {
   ongoing: { icon: 'check-all', tone: 'verified', title: 'Nothing is waiting to be fixed' },
@@ -15,21 +13,13 @@ const NONE_IN_STAGE = {
 
 /** The requests that match `filters`, under a `header` and a choice of stage. */
 const RepairList = ({ filters, header, empty }) => {
-  const [stage, setStage] = useState();
+  const [stage, setStage] = useState(null);
   const query = useRequests({ ...filters, stage });
-  const showAll = { title: 'Show all', variant: 'secondary', onPress: () => setStage(undefined) };
+  const showAll = { title: 'Show all', variant: 'secondary', onPress: () => setStage(null) };
 
   const stages = (stage || query.data?.length > 0) && (
     <Row role="radiogroup" aria-label="Show" wrap>
-      {FILTERS.map(([value, label]) => (
-        <Chip
-          key={label}
-          role="radio"
-          label={label}
-          selected={value === stage}
-          onPress={() => setStage(value)}
-        />
-      ))}
+      <AllOrOne options={STAGES} value={stage} onChange={setStage} />
     </Row>
   );
 

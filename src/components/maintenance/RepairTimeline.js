@@ -2,11 +2,12 @@ import { StyleSheet, View } from 'react-native';
 import { STATUSES } from '../../../rules/maintenance';
 import { ROLES } from '../../../rules/properties';
 import { colors, radius } from '../../theme';
+import { formatMoment } from '../../utils/format';
 import IconDisc from '../common/IconDisc';
 import Row from '../common/Row';
 import Stack from '../common/Stack';
 import Text from '../common/Text';
-import { formatMoment, STATUS_LOOKS } from './looks';
+import { STATUS_LOOKS } from './looks';
 
 const ORDER = Object.keys(STATUSES);
 const MARK = 30;

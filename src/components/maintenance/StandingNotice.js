@@ -1,6 +1,6 @@
 import { REOPEN_DAYS, reopenDeadline } from '../../../rules/maintenance';
+import { formatMoment } from '../../utils/format';
 import Notice from '../common/Notice';
-import { formatMoment } from './looks';
 
 const noticeFor = (request) => {
   const { role, status, admin, tenancyEnded, nextStatuses } = request;

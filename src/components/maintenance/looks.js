@@ -1,5 +1,3 @@
-import { format } from 'date-fns/format';
-
 export const CATEGORY_ICONS = {
   plumbing: 'water-pump',
   electrical: 'lightning-bolt-outline',
@@ -27,6 +25,3 @@ export const STATUS_LOOKS = {
   resolved: { tone: 'verified', icon: 'check' },
   closed: { tone: 'neutral', icon: 'check-all' },
 };
-
-/** "5 Mar 2027, 4:30 pm". */
-export const formatMoment = (time) => format(time, 'd MMM yyyy, h:mm aaa');

@@ -1,9 +1,6 @@
 import { useGrievanceContact } from '../../hooks/privacy';
 import Card from '../common/Card';
-import IconDisc from '../common/IconDisc';
-import Row from '../common/Row';
-import Stack from '../common/Stack';
-import Text from '../common/Text';
+import DiscLine from '../common/DiscLine';
 
 const GrievanceContact = ({ title = 'Questions and complaints' }) => {
   const contact = useGrievanceContact();
@@ -11,13 +8,7 @@ const GrievanceContact = ({ title = 'Questions and complaints' }) => {
 
   return (
     <Card>
-      <Row gap={12} align="flex-start">
-        <IconDisc icon="email-outline" size={38} />
-        <Stack gap={2} grow>
-          <Text variant="strong">{title}</Text>
-          <Text selectable>{contact}</Text>
-        </Stack>
-      </Row>
+      <DiscLine icon="email-outline" align="flex-start" title={title} text={contact} />
     </Card>
   );
 };

@@ -1,28 +1,10 @@
 import { splitAddress } from '../../../rules/properties';
-import IconDisc from '../common/IconDisc';
-import Row from '../common/Row';
-import Stack from '../common/Stack';
-import Text from '../common/Text';
+import DiscLine from '../common/DiscLine';
 
 /** A home's name over the rest of its address. Children go at the far end. */
-const AddressLine = ({ address, numberOfLines, children }) => {
+const AddressLine = ({ address, ...props }) => {
   const { name, rest } = splitAddress(address);
-  return (
-    <Row gap={12}>
-      <IconDisc icon="home-outline" size={42} />
-      <Stack gap={0} grow>
-        <Text variant="strong" numberOfLines={numberOfLines}>
-          {name}
-        </Text>
-        {rest ? (
-          <Text variant="meta" numberOfLines={numberOfLines}>
-            {rest}
-          </Text>
-        ) : null}
-      </Stack>
-      {children}
-    </Row>
-  );
+  return <DiscLine icon="home-outline" size={42} title={name} detail={rest} {...props} />;
 };
 
 export default AddressLine;

@@ -1,3 +1,4 @@
+import { StyleSheet, View } from 'react-native';
 import { formatPhone } from '../../../rules/phone';
 import { useGoBack } from '../../hooks/navigation';
 import { useEndTenancy, useWithdrawInvite } from '../../hooks/properties';
@@ -6,64 +7,68 @@ import { confirm } from '../../stores/confirmation';
 import { formatDate, timeAgo } from '../../utils/format';
 import Button from '../common/Button';
 import Card from '../common/Card';
-import IconDisc from '../common/IconDisc';
+import DiscLine from '../common/DiscLine';
 import Row from '../common/Row';
 import Section from '../common/Section';
-import Stack from '../common/Stack';
 import Text from '../common/Text';
 import PersonLine from '../people/PersonLine';
 import InviteSheet from './InviteSheet';
 
-/** Asks `question`, then runs the mutation `change` on `subject`. */
-const UnlinkButton = ({ question, change, subject, ...button }) => (
-  <Button
-    variant="plain"
-    size="sm"
-    loading={change.isPending}
-    onPress={async () => (await confirm(question)) && change.mutate(subject)}
-    {...button}
-  />
+/** Someone beside a button that asks `question`, then runs the mutation `change` on `subject`. */
+const Unlinkable = ({ question, change, subject, children, ...button }) => (
+  <Row gap={0} wrap>
+    <View style={styles.who}>{children}</View>
+    <Button
+      variant="plain"
+      size="sm"
+      loading={change.isPending}
+      onPress={async () => (await confirm(question)) && change.mutate(subject)}
+      style={styles.unlink}
+      {...button}
+    />
+  </Row>
 );
 
 /** The `other` side of a tenancy, with the way to end it. */
 const TenancyRow = ({ property, tenant, other, onEnded }) => (
-  <PersonLine person={other} detail={`Since ${formatDate(tenant.since)}`}>
-    <UnlinkButton
-      title="End tenancy"
-      aria-label={`End tenancy with ${other.firstName}`}
-      question={{
-        title: `End the tenancy with ${other.firstName}?`,
-        message:
-          'No more repair requests can be sent, and earlier ones are kept. This only ends the link on Pakka: it is not notice under your agreement.',
-        action: 'Yes, end it',
-      }}
-      change={useEndTenancy(onEnded)}
-      subject={{ id: property.id, tenantId: tenant.id }}
-    />
-  </PersonLine>
+  <Unlinkable
+    title="End tenancy"
+    aria-label={`End tenancy with ${other.firstName}`}
+    question={{
+      title: `End the tenancy with ${other.firstName}?`,
+      message:
+        'No more repair requests can be sent, and earlier ones are kept. This only ends the link on Pakka: it is not notice under your agreement.',
+      action: 'Yes, end it',
+    }}
+    change={useEndTenancy(onEnded)}
+    subject={{ id: property.id, tenantId: tenant.id }}
+  >
+    <PersonLine person={other} detail={`Since ${formatDate(tenant.since)}`} />
+  </Unlinkable>
 );
 
 const InviteRow = ({ invite }) => {
   const phone = formatPhone(invite.phone);
   return (
-    <Row gap={10}>
-      <IconDisc icon="account-clock-outline" tone="neutral" size={44} />
-      <Stack gap={0} grow>
-        <Text variant="strong">{phone}</Text>
-        <Text variant="meta">Invited {timeAgo(invite.createdAt)}</Text>
-      </Stack>
-      <UnlinkButton
-        title="Withdraw"
-        aria-label={`Withdraw the invite to ${phone}`}
-        question={{
-          title: 'Withdraw this invite?',
-          message: `${phone} will no longer be able to accept it.`,
-          action: 'Yes, withdraw',
-        }}
-        change={useWithdrawInvite()}
-        subject={invite}
+    <Unlinkable
+      title="Withdraw"
+      aria-label={`Withdraw the invite to ${phone}`}
+      question={{
+        title: 'Withdraw this invite?',
+        message: `${phone} will no longer be able to accept it.`,
+        action: 'Yes, withdraw',
+      }}
+      change={useWithdrawInvite()}
+      subject={invite}
+    >
+      <DiscLine
+        icon="account-clock-outline"
+        tone="neutral"
+        size={42}
+        title={phone}
+        detail={`Invited ${timeAgo(invite.createdAt)}`}
       />
-    </Row>
+    </Unlinkable>
   );
 };
 
@@ -110,5 +115,11 @@ const Occupants = ({ property }) => {
     </Section>
   );
 };
+
+const styles = StyleSheet.create({
+  // With large text the button drops to a line of its own, rather than squeeze the name.
+  who: { flexBasis: 170, flexGrow: 1 },
+  unlink: { marginLeft: 'auto', marginRight: -10 },
+});
 
 export default Occupants;

@@ -17,7 +17,7 @@ const PremisesCard = ({ property: { id, role, address, tenants, invites, ongoing
   const navigation = useNavigation();
   return (
     <Card onPress={() => navigation.navigate('Property', { id })}>
-      <AddressLine address={address} numberOfLines={2}>
+      <AddressLine address={address} lines={2}>
         <Icon name="chevron-right" color={colors.muted} />
       </AddressLine>
       {role === 'admin' && (

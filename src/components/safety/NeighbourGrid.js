@@ -13,6 +13,9 @@ const NORTH_UP = [
   ['sw', 's', 'se'],
 ];
 
+// Any larger, and a name breaks in the middle of a word.
+const IN_A_CELL = { align: 'center', maxFontSizeMultiplier: 1.3 };
+
 const Cell = ({ cell: { areaKey, direction, name, score }, onOpen }) => {
   const tone = toneOfScore(score);
   const where = DIRECTIONS[direction] ?? 'This area';
@@ -24,13 +27,13 @@ const Cell = ({ cell: { areaKey, direction, name, score }, onOpen }) => {
   };
   return (
     <Card tone={tone} style={[styles.cell, !direction && styles.here]} {...opens}>
-      <Text variant="meta" align="center">
+      <Text variant="meta" {...IN_A_CELL}>
         {where}
       </Text>
       <Text variant="title" color={score === null ? colors.secondary : tones[tone].text}>
         {score ?? '–'}
       </Text>
-      <Text variant="tag" align="center" numberOfLines={2}>
+      <Text variant="tag" {...IN_A_CELL} numberOfLines={2}>
         {name}
       </Text>
     </Card>

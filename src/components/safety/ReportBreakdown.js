@@ -44,7 +44,7 @@ const ReportBreakdown = ({ standing: { reportCount, perCategory, perTimeOfDay } 
 );
 
 const styles = StyleSheet.create({
-  name: { minWidth: 80 },
+  name: { minWidth: '38%' },
   track: { backgroundColor: colors.chip, borderRadius: radius.pill, flex: 1 },
   bar: { backgroundColor: colors.brand, borderRadius: radius.pill, height: 10 },
   count: { minWidth: 24 },

@@ -3,10 +3,9 @@ import { SAFETY_CATEGORIES, SEVERITIES, TIMES_OF_DAY } from '../../../rules/safe
 import { useRefreshSafety } from '../../hooks/safety';
 import { timeAgo } from '../../utils/format';
 import Card from '../common/Card';
-import IconDisc from '../common/IconDisc';
+import DiscLine from '../common/DiscLine';
 import Pill from '../common/Pill';
 import Row from '../common/Row';
-import Stack from '../common/Stack';
 import Text from '../common/Text';
 import ReportButton from '../flags/ReportButton';
 import PhotoStrip from '../media/PhotoStrip';
@@ -18,14 +17,12 @@ const SafetyReportCard = ({ report }) => {
   const tone = SEVERITY_TONES[severity];
   return (
     <Card role="article">
-      <Row gap={10}>
-        <IconDisc icon={CATEGORY_ICONS[category]} tone={tone} />
-        <Stack gap={0} grow>
-          <Text variant="strong">{SAFETY_CATEGORIES[category]}</Text>
-          <Text variant="meta">
-            {isMine ? 'You' : 'A neighbour'} · {timeAgo(createdAt)}
-          </Text>
-        </Stack>
+      <DiscLine
+        icon={CATEGORY_ICONS[category]}
+        tone={tone}
+        title={SAFETY_CATEGORIES[category]}
+        detail={`${isMine ? 'You' : 'A neighbour'} · ${timeAgo(createdAt)}`}
+      >
         {!isMine && (
           <ReportButton
             targetType="safety_report"
@@ -34,7 +31,7 @@ const SafetyReportCard = ({ report }) => {
             style={styles.corner}
           />
         )}
-      </Row>
+      </DiscLine>
       <Text>{text}</Text>
       {photo && <PhotoStrip urls={[photo]} />}
       <Row wrap>

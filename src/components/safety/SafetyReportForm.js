@@ -1,9 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { openURL } from 'expo-linking';
 import { SAFETY_CATEGORIES, SEVERITIES, TIMES_OF_DAY } from '../../../rules/safety';
 import { useSafetyReportForm } from '../../hooks/safety';
 import { toast } from '../../utils/toast';
-import Button from '../common/Button';
 import Notice from '../common/Notice';
 import AreaField from '../form/AreaField';
 import ChoiceField from '../form/ChoiceField';
@@ -11,6 +9,7 @@ import DraftNotice from '../form/DraftNotice';
 import PhotoField from '../form/PhotoField';
 import SubmitButton from '../form/SubmitButton';
 import TextField from '../form/TextField';
+import EmergencyNotice from './EmergencyNotice';
 import { CATEGORY_ICONS, TIME_ICONS } from './looks';
 
 const THANKS = {
@@ -26,9 +25,6 @@ const SEVERITY_ICONS = {
   5: 'numeric-5-circle',
 };
 
-const callEmergency = () =>
-  openURL('tel:112').catch(() => toast.failed({ message: 'Dial 112 from a phone.' }));
-
 /** Starts on the area given as `areaKey` and `areaName`, if any. */
 const SafetyReportForm = (area) => {
   const navigation = useNavigation();
@@ -42,13 +38,7 @@ const SafetyReportForm = (area) => {
 
   return (
     <>
-      <Notice
-        tone="caution"
-        title="In danger now?"
-        message="A report reaches neighbours, not the police."
-      >
-        <Button title="Call 112" icon="phone" variant="warning" size="sm" onPress={callEmergency} />
-      </Notice>
+      <EmergencyNotice message="A report reaches neighbours, not the police." />
       <DraftNotice form={form} />
       <AreaField
         form={form}

@@ -6,8 +6,9 @@ import Screen from '../../components/common/Screen';
 import Scroller from '../../components/common/Scroller';
 import { useMe } from '../../hooks/accounts';
 import { useListing } from '../../hooks/listings';
+import { useProperty } from '../../hooks/properties';
 
-const knownFrom = ({ ownerId, owner, address, areaName, rent, deposit, availableFrom }, me) => ({
+const fromListing = ({ ownerId, owner, address, areaName, rent, deposit, availableFrom }, me) => ({
   ...(ownerId === me.id
     ? { licensorName: me.name }
     : { licensorName: owner.firstName, licenseeName: me.name }),
@@ -19,33 +20,46 @@ const knownFrom = ({ ownerId, owner, address, areaName, rent, deposit, available
   ...(availableFrom > dateInIndia(new Date()) && { startDate: availableFrom }),
 });
 
-const FromListing = ({ id }) => {
+const fromProperty = ({ role, admin, tenants, address }, me) => ({
+  licensorName: role === 'admin' ? me.name : admin.firstName,
+  licenseeName:
+    role === 'admin' ? tenants.map(({ firstName }) => firstName).join(' and ') : me.name,
+  address,
+});
+
+const Prefilled = ({ noun, query, knownFrom }) => {
   const me = useMe();
   return (
-    <QueryView query={useListing(id)}>
-      {(listing) => (
+    <QueryView query={query}>
+      {(source) => (
         <>
-          <Notice message="Filled in from the listing. Check that both names and the address are complete." />
-          <AgreementForm known={knownFrom(listing, me)} draftKey={`agreement-form/${id}`} />
+          <Notice
+            message={`Filled in from the ${noun}. Check that both names and the address are complete.`}
+          />
+          <AgreementForm known={knownFrom(source, me)} draftKey={`agreement-form/${source.id}`} />
         </>
       )}
     </QueryView>
   );
 };
 
+const ForListing = ({ id }) => (
+  <Prefilled noun="listing" query={useListing(id)} knownFrom={fromListing} />
+);
+
+const ForProperty = ({ id }) => (
+  <Prefilled noun="property" query={useProperty(id)} knownFrom={fromProperty} />
+);
+
 const NewAgreementScreen = ({ route }) => {
-  const { listingId, address = '', licensorName = '', licenseeName = '' } = route.params ?? {};
+  const { listingId, propertyId } = route.params ?? {};
+  const sourceId = listingId ?? propertyId;
+  const ForSource = listingId ? ForListing : ForProperty;
+
   return (
     <Screen title="New agreement" subtitle="Leave and License">
-      <Scroller key={listingId ?? address}>
-        {listingId ? (
-          <FromListing id={listingId} />
-        ) : (
-          <AgreementForm
-            known={{ address, licensorName, licenseeName }}
-            draftKey={`agreement-form/${address}`}
-          />
-        )}
+      <Scroller key={sourceId}>
+        {sourceId ? <ForSource id={sourceId} /> : <AgreementForm draftKey="agreement-form" />}
       </Scroller>
     </Screen>
   );

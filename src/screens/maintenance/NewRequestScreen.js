@@ -1,6 +1,5 @@
 import { CATEGORIES, MAX_REQUEST_PHOTOS, URGENCIES } from '../../../rules/maintenance';
 import { splitAddress } from '../../../rules/properties';
-import Notice from '../../components/common/Notice';
 import QueryView from '../../components/common/QueryView';
 import Screen from '../../components/common/Screen';
 import Scroller from '../../components/common/Scroller';
@@ -11,6 +10,7 @@ import PhotoField from '../../components/form/PhotoField';
 import SubmitButton from '../../components/form/SubmitButton';
 import TextField from '../../components/form/TextField';
 import { CATEGORY_ICONS, URGENCY_LOOKS } from '../../components/maintenance/looks';
+import EmergencyNotice from '../../components/safety/EmergencyNotice';
 import { useNewRequestForm } from '../../hooks/maintenance';
 import { useProperties } from '../../hooks/properties';
 import { toast } from '../../utils/toast';
@@ -48,10 +48,7 @@ const RequestForm = ({ homes, propertyId, onDone }) => {
           hint={URGENCY_LOOKS[urgency].advice}
         />
         {urgency === 'emergency' && (
-          <Notice
-            tone="caution"
-            message="If there is a fire, a smell of gas or anyone is in danger, get out and call 112 first."
-          />
+          <EmergencyNotice message="If there is a fire or a smell of gas, get out first." />
         )}
         <TextField
           form={form}

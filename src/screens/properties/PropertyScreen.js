@@ -10,7 +10,6 @@ import RepairList from '../../components/maintenance/RepairList';
 import AddressLine from '../../components/properties/AddressLine';
 import AddressSheet from '../../components/properties/AddressSheet';
 import Occupants from '../../components/properties/Occupants';
-import { useMe } from '../../hooks/accounts';
 import { useGoBack } from '../../hooks/navigation';
 import { useProperty, useRemoveProperty } from '../../hooks/properties';
 import { useSheet } from '../../hooks/sheet';
@@ -35,7 +34,7 @@ const AdminActions = ({ property }) => {
       <IconButton icon="pencil-outline" label="Edit the address" onPress={editing.open} />
       {property.tenants.length === 0 && (
         <IconButton
-          icon="trash-can-outline"
+          icon="delete-outline"
           label="Remove this property"
           onPress={async () => (await confirm(REMOVE)) && remove.mutate(property.id)}
         />
@@ -47,15 +46,8 @@ const AdminActions = ({ property }) => {
 
 const PropertyScreen = ({ navigation, route }) => {
   const { id } = route.params;
-  const { name } = useMe();
   const query = useProperty(id);
   const role = isGone(query) ? undefined : query.data?.role;
-
-  const draftAgreement = ({ address }) =>
-    navigation.navigate('NewAgreement', {
-      address,
-      ...(role === 'admin' ? { licensorName: name } : { licenseeName: name }),
-    });
 
   const overviewOf = (property) => (
     <Stack gap={20}>
@@ -66,7 +58,7 @@ const PropertyScreen = ({ navigation, route }) => {
           icon="file-sign"
           variant="secondary"
           size="sm"
-          onPress={() => draftAgreement(property)}
+          onPress={() => navigation.navigate('NewAgreement', { propertyId: id })}
         />
       </Card>
       <Occupants property={property} />

@@ -22,7 +22,7 @@ const NO_REPORTS = {
   message: 'Seen a dark lane, a rowdy corner or an incident? File the first report.',
 };
 
-const renderReport = (report) => <SafetyReportCard report={report} />;
+const drawReport = (report) => <SafetyReportCard report={report} />;
 
 const AreaSafetyScreen = ({ route, navigation }) => {
   const { areaKey } = route.params;
@@ -90,7 +90,7 @@ const AreaSafetyScreen = ({ route, navigation }) => {
       <PagedList
         query={{ ...reports, refetch: refresh }}
         header={header}
-        renderRow={renderReport}
+        renderRow={drawReport}
         empty={NO_REPORTS}
       />
     </Screen>

@@ -1,11 +1,11 @@
 import { StyleSheet } from 'react-native';
+import { formatMoment } from '../../../utils/format';
 import Card from '../../common/Card';
 import Fact from '../../common/Fact';
 import Row from '../../common/Row';
 import Stack from '../../common/Stack';
 import Text from '../../common/Text';
 import PhotoStrip from '../../media/PhotoStrip';
-import { formatMoment } from '../formatMoment';
 
 const ChatEvidence = ({ details: { messages, text: total }, subjectId }) => (
   <Stack gap={8}>

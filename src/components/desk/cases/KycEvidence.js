@@ -1,24 +1,18 @@
 import { BADGES } from '../../../../rules/kyc';
-import Card from '../../common/Card';
-import Fact from '../../common/Fact';
 import Documents, { numbered } from './Documents';
-import FactTable from './FactTable';
+import Papers from './Papers';
 
 const KycEvidence = ({ details: { name, idImagePath, selfiePath, propertyDocPaths } }) => (
-  <>
-    <Card>
-      <FactTable
-        facts={{
-          'Name that the papers must show': name,
-          'Badge if approved': BADGES[propertyDocPaths.length > 0 ? 'landlord' : 'id'],
-          'Property documents': propertyDocPaths.length,
-        }}
-      />
-    </Card>
+  <Papers
+    facts={{
+      'Name that the papers must show': name,
+      'Badge if approved': BADGES[propertyDocPaths.length > 0 ? 'landlord' : 'id'],
+      'Property documents': propertyDocPaths.length,
+    }}
+  >
     <Documents urls={{ ID: idImagePath, Selfie: selfiePath }} />
     <Documents urls={numbered('Property document', propertyDocPaths)} />
-    <Fact icon="eye-outline">Each view of these documents is logged under your name.</Fact>
-  </>
+  </Papers>
 );
 
 export default KycEvidence;

@@ -1,22 +1,16 @@
-import Card from '../../common/Card';
-import Fact from '../../common/Fact';
 import Documents, { numbered } from './Documents';
-import FactTable from './FactTable';
+import Papers from './Papers';
 
 const PropertyCheckEvidence = ({ details: { ownerName, address, areaName, documentPaths } }) => (
-  <>
-    <Card>
-      <FactTable
-        facts={{
-          'Address that the document must show': address,
-          'Name that it must show': ownerName,
-          'Locality that seekers see': areaName,
-        }}
-      />
-    </Card>
+  <Papers
+    facts={{
+      'Address that the document must show': address,
+      'Name that it must show': ownerName,
+      'Locality that seekers see': areaName,
+    }}
+  >
     <Documents urls={numbered('Property document', documentPaths)} />
-    <Fact icon="eye-outline">Each view of these documents is logged under your name.</Fact>
-  </>
+  </Papers>
 );
 
 export default PropertyCheckEvidence;

@@ -6,6 +6,7 @@ import FraudEvidence from './FraudEvidence';
 import ItemEvidence from './ItemEvidence';
 import KycEvidence from './KycEvidence';
 import ListingEvidence from './ListingEvidence';
+import PersonEvidence from './PersonEvidence';
 import PropertyCheckEvidence from './PropertyCheckEvidence';
 
 const refusal = (title, outcome, reasons) => ({
@@ -84,7 +85,7 @@ const CASE_TYPES = {
     listing: reported('listing', 'home-alert-outline', REASONS.listing),
     item: reported('item', 'sofa-outline', REASONS.item),
     thread: reportedConduct('Reported chat', 'chat-alert-outline', ChatEvidence),
-    user: reportedConduct('Reported person', 'account-alert-outline', ContentEvidence),
+    user: reportedConduct('Reported person', 'account-alert-outline', PersonEvidence),
   },
   fraud: {
     fraud_report: {
