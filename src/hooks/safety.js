@@ -18,6 +18,8 @@ export const useAreaScore = (areaKey) =>
     meta,
   });
 
+export const isNoArea = ({ error }) => Boolean(error?.fields?.areaKey);
+
 export const useSafetyReports = (areaKey) =>
   usePagedQuery({
     queryKey: ['safety', 'reports', areaKey],

@@ -120,7 +120,7 @@ test('edits outlast a restart, go only when asked, and cannot remove the disclai
 
   await reopen();
   await rewrite('Short');
-  await tap(page, 'Back');
+  await page.goBack();
   await see(page, 'Leave without saving?');
   await checkScreen(page, 'agreement-leaving');
   await tap(page, /^Finish later/);

@@ -41,7 +41,9 @@ test('a pasted message gets a verdict, which goes when the text changes', async 
   openApp,
 }) => {
   await confirmFraud(server, SETHI);
-  const page = await openApp(await server.signUp('Sana Khan'), '/fraud-search');
+  const page = await openApp(await server.signUp('Sana Khan'), '/dispute/cut-short');
+  await see(page, 'This link names no entry');
+  await tap(page, 'Search the register');
   await tap(page, 'Check a message', 'tab');
 
   await check(page, 'फ्लैट देखने के लिए पहले 2000 का गेट पास बनेगा');

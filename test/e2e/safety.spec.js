@@ -42,7 +42,8 @@ test('acceptance 5: three incidents of severity 5 filed today score 40', async (
   for (const person of others.slice(0, 2)) await ok(fileReport(person, 'tek9d9'));
   const text = 'A chain was snatched outside the bank.';
 
-  const page = await openApp(third, '/new-safety-report');
+  // A link that was cut short leaves the area to be chosen.
+  const page = await openApp(third, '/new-safety-report?areaKey=tek');
   await submitIncident(page, 'Too short');
   await see(page, 'Choose an area.');
   await see(page, 'Write at least 20 characters.');

@@ -36,7 +36,7 @@ const CommentForm = ({ postId, inputRef, onShown }) => {
 };
 
 const styles = StyleSheet.create({
-  input: { maxHeight: 120, minHeight: 48 },
+  input: { fieldSizing: 'content', lineHeight: 24, maxHeight: 120, minHeight: 48 },
   send: { backgroundColor: colors.action, marginTop: 3 },
 });
 

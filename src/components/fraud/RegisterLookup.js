@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { useDebounce } from 'use-debounce';
 import { readSearch, searchInput } from '../../../rules/fraud';
-import { space } from '../../theme';
+import { colors, space } from '../../theme';
 import IconButton from '../common/IconButton';
 import Scroller from '../common/Scroller';
 import Stack from '../common/Stack';
@@ -12,7 +12,6 @@ import RegisterResults from './RegisterResults';
 import VictimHelp from './VictimHelp';
 
 const TYPING_PAUSE_MS = 400;
-const ABOUT = 'Only reports that a moderator has confirmed are shown.';
 
 const RegisterLookup = ({ typed, onType }) => {
   const [q, { flush }] = useDebounce(typed, TYPING_PAUSE_MS);
@@ -42,9 +41,9 @@ const RegisterLookup = ({ typed, onType }) => {
             )
           }
         />
-        {error && (
+        {error && q !== '' && (
           <Text variant="meta" aria-live="polite">
-            {q ? error.issues[0].message : ABOUT}
+            {error.issues[0].message}
           </Text>
         )}
       </Stack>
@@ -52,6 +51,7 @@ const RegisterLookup = ({ typed, onType }) => {
         <RegisterResults asked={readSearch(data.q)} />
       ) : (
         <Scroller>
+          <Text variant="meta">A moderator has confirmed every entry here.</Text>
           <VictimHelp />
           <KnownTricks />
         </Scroller>
@@ -61,7 +61,13 @@ const RegisterLookup = ({ typed, onType }) => {
 };
 
 const styles = StyleSheet.create({
-  box: { paddingBottom: 4, paddingHorizontal: space.gutter, paddingTop: 8 },
+  box: {
+    backgroundColor: colors.white,
+    borderBottomColor: colors.border,
+    borderBottomWidth: 1,
+    paddingBottom: 10,
+    paddingHorizontal: space.gutter,
+  },
   clear: { marginRight: -10 },
 });
 

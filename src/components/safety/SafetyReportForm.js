@@ -10,19 +10,11 @@ import PhotoField from '../form/PhotoField';
 import SubmitButton from '../form/SubmitButton';
 import TextField from '../form/TextField';
 import EmergencyNotice from './EmergencyNotice';
-import { CATEGORY_ICONS, TIME_ICONS } from './looks';
+import { CATEGORY_ICONS, SEVERITY_ICONS, TIME_ICONS } from './looks';
 
 const THANKS = {
   visible: 'Report filed. Thank you.',
   hidden: 'Filed. You report here often, so a moderator will read it first.',
-};
-
-const SEVERITY_ICONS = {
-  1: 'numeric-1-circle',
-  2: 'numeric-2-circle',
-  3: 'numeric-3-circle',
-  4: 'numeric-4-circle',
-  5: 'numeric-5-circle',
 };
 
 /** Starts on the area given as `areaKey` and `areaName`, if any. */

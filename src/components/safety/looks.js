@@ -18,6 +18,14 @@ export const SEVERITY_TONES = {
   5: 'danger',
 };
 
+export const SEVERITY_ICONS = {
+  1: 'numeric-1-circle',
+  2: 'numeric-2-circle',
+  3: 'numeric-3-circle',
+  4: 'numeric-4-circle',
+  5: 'numeric-5-circle',
+};
+
 export const CATEGORY_ICONS = {
   lighting: 'lightbulb-outline',
   crowd: 'account-group-outline',

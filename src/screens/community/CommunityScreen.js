@@ -1,4 +1,3 @@
-import { StyleSheet } from 'react-native';
 import { areaLabel } from '../../../rules/areas';
 import { cleanTag, COMMON_TAGS } from '../../../rules/community';
 import AreaBox from '../../components/areas/AreaBox';
@@ -7,18 +6,36 @@ import Chip from '../../components/common/Chip';
 import ChipBar from '../../components/common/ChipBar';
 import IconButton from '../../components/common/IconButton';
 import Screen from '../../components/common/Screen';
-import Stack from '../../components/common/Stack';
 import PostFeed, { reachOf } from '../../components/community/PostFeed';
 import { useCurrentArea } from '../../hooks/areas';
 import { useRefreshCommunity } from '../../hooks/community';
 import { chooseArea } from '../../stores/area';
-import { colors, space } from '../../theme';
 
 const CommunityScreen = ({ route, navigation }) => {
   const area = useCurrentArea();
   const refresh = useRefreshCommunity();
   const tag = cleanTag(route.params?.tag ?? '') || undefined;
   const filterBy = (chosen) => navigation.setParams({ tag: chosen });
+
+  const filters = (
+    <>
+      <AreaBox value={area && areaLabel(area)} onChoose={chooseArea} />
+      <ChipBar>
+        {tag && (
+          <Chip
+            label={`#${tag}`}
+            aria-label={`Clear #${tag}`}
+            icon="close"
+            selected
+            onPress={() => filterBy(undefined)}
+          />
+        )}
+        {COMMON_TAGS.filter((other) => other !== tag).map((other) => (
+          <Chip key={other} label={`#${other}`} onPress={() => filterBy(other)} />
+        ))}
+      </ChipBar>
+    </>
+  );
 
   return (
     <Screen
@@ -33,36 +50,9 @@ const CommunityScreen = ({ route, navigation }) => {
         />
       }
     >
-      <Stack gap={10} style={styles.filters}>
-        <AreaBox value={area && areaLabel(area)} onChoose={chooseArea} />
-        <ChipBar key={tag}>
-          {tag && (
-            <Chip
-              label={`#${tag}`}
-              aria-label={`Clear #${tag}`}
-              icon="close"
-              selected
-              onPress={() => filterBy(undefined)}
-            />
-          )}
-          {COMMON_TAGS.filter((other) => other !== tag).map((other) => (
-            <Chip key={other} label={`#${other}`} onPress={() => filterBy(other)} />
-          ))}
-        </ChipBar>
-      </Stack>
-      <PostFeed key={`${area?.areaKey}#${tag}`} area={area} tag={tag} />
+      <PostFeed key={tag} area={area} tag={tag} header={filters} />
     </Screen>
   );
 };
-
-const styles = StyleSheet.create({
-  filters: {
-    backgroundColor: colors.white,
-    borderBottomColor: colors.border,
-    borderBottomWidth: 1,
-    paddingHorizontal: space.gutter,
-    paddingVertical: 10,
-  },
-});
 
 export default CommunityScreen;

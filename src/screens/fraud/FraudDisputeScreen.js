@@ -1,3 +1,4 @@
+import { id } from '../../../rules/fields';
 import { disputeInput } from '../../../rules/fraud';
 import Notice from '../../components/common/Notice';
 import Screen from '../../components/common/Screen';
@@ -53,18 +54,30 @@ const FraudDisputeScreen = ({ navigation, route: { params } }) => {
     navigation.popTo('MyFraudReports', { list: 'disputes' });
   };
 
+  const notFound = {
+    icon: 'eye-off-outline',
+    tone: 'neutral',
+    title: 'This link names no entry',
+    message: 'Look up the number or name, and dispute the entry from there.',
+    action: { title: 'Search the register', onPress: () => navigation.popTo('FraudSearch') },
+  };
+  const unverified = {
+    icon: 'shield-account-outline',
+    title: 'First show us who you are',
+    message:
+      'If the entry names your number, sign in with that number and you can dispute it at once. Otherwise, verify your ID.',
+    action: { title: 'Verify my ID', onPress: () => navigation.navigate('Kyc') },
+  };
+  const mayDispute = badge || params.number === 'mine';
+  const obstacle = id.safeParse(params.entryId).success ? !mayDispute && unverified : notFound;
+
   return (
     <Screen title="Dispute an entry">
       <Scroller>
-        {badge || params.number === 'mine' ? (
-          <MySide entryId={params.entryId} onDone={showDisputes} />
+        {obstacle ? (
+          <StateMessage {...obstacle} />
         ) : (
-          <StateMessage
-            icon="shield-account-outline"
-            title="First show us who you are"
-            message="If the entry names your number, sign in with that number and you can dispute it at once. Otherwise, verify your ID."
-            action={{ title: 'Verify my ID', onPress: () => navigation.navigate('Kyc') }}
-          />
+          <MySide entryId={params.entryId} onDone={showDisputes} />
         )}
       </Scroller>
     </Screen>

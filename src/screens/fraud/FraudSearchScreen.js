@@ -6,7 +6,7 @@ import Screen from '../../components/common/Screen';
 import Segments from '../../components/common/Segments';
 import MessageChecker from '../../components/fraud/MessageChecker';
 import RegisterLookup from '../../components/fraud/RegisterLookup';
-import { space } from '../../theme';
+import { colors, space } from '../../theme';
 
 const TOOLS = { person: 'Look someone up', message: 'Check a message' };
 
@@ -50,8 +50,8 @@ const FraudSearchScreen = ({ navigation, route: { params } }) => {
 };
 
 const styles = StyleSheet.create({
-  tools: { paddingBottom: 4, paddingHorizontal: space.gutter, paddingTop: space.gap },
-  shown: { flex: 1 },
+  tools: { backgroundColor: colors.white, paddingHorizontal: space.gutter, paddingVertical: 10 },
+  shown: { borderTopColor: colors.border, borderTopWidth: 1, flex: 1 },
   hidden: { display: 'none' },
 });
 

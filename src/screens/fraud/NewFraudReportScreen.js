@@ -3,6 +3,7 @@ import { lackingToConfirm, reportInput } from '../../../rules/fraud';
 import Notice from '../../components/common/Notice';
 import Screen from '../../components/common/Screen';
 import Scroller from '../../components/common/Scroller';
+import Section from '../../components/common/Section';
 import Text from '../../components/common/Text';
 import DraftNotice from '../../components/form/DraftNotice';
 import SubmitButton from '../../components/form/SubmitButton';
@@ -45,38 +46,43 @@ const NewFraudReportScreen = ({ navigation }) => {
       <Scroller>
         <VictimHelp />
         <DraftNotice form={form} />
-        <TextField
-          form={form}
-          name="phone"
-          label="Their phone number"
-          inputMode="tel"
-          autoComplete="off"
-        />
-        <TextField
-          form={form}
-          name="upiId"
-          label="Their UPI ID"
-          hint="It is on the payment’s receipt, like name@okaxis."
-          inputMode="email"
-          autoCapitalize="none"
-          autoComplete="off"
-          autoCorrect={false}
-        />
-        <TextField
-          form={form}
-          name="name"
-          label="The name they gave"
-          autoCapitalize="words"
-          autoComplete="off"
-        />
-        <TextField
-          form={form}
-          name="description"
-          label="What happened"
-          placeholder="What they promised, what they asked for, what you paid and when"
-          multiline
-        />
-        <EvidenceField form={form} examples="Screenshots of the chat, the ad or the payment." />
+        <Section title="Who was it?" gap={16}>
+          <TextField
+            form={form}
+            name="phone"
+            label="Their phone number"
+            hint="Give what you know: a number, a UPI ID or a name."
+            inputMode="tel"
+            autoComplete="off"
+          />
+          <TextField
+            form={form}
+            name="upiId"
+            label="Their UPI ID"
+            hint="It is on the payment’s receipt, like name@okaxis."
+            inputMode="email"
+            autoCapitalize="none"
+            autoComplete="off"
+            autoCorrect={false}
+          />
+          <TextField
+            form={form}
+            name="name"
+            label="The name they gave"
+            autoCapitalize="words"
+            autoComplete="off"
+          />
+        </Section>
+        <Section title="Your story" gap={16}>
+          <TextField
+            form={form}
+            name="description"
+            label="What happened"
+            placeholder="What they promised, what they asked for, what you paid and when"
+            multiline
+          />
+          <EvidenceField form={form} examples="Screenshots of the chat, the ad or the payment." />
+        </Section>
         <WhatIsLacking form={form} />
         <Text variant="meta">
           Report only what happened to you: a false report can harm an innocent person. If it is

@@ -8,18 +8,26 @@ import QueryView from '../../components/common/QueryView';
 import Screen from '../../components/common/Screen';
 import Scroller from '../../components/common/Scroller';
 import Section from '../../components/common/Section';
+import StateMessage from '../../components/common/StateMessage';
 import { cellLabel } from '../../components/safety/looks';
 import NeighbourGrid from '../../components/safety/NeighbourGrid';
 import ReportBreakdown from '../../components/safety/ReportBreakdown';
 import SafetyReportCard from '../../components/safety/SafetyReportCard';
 import ScoreSummary from '../../components/safety/ScoreSummary';
 import { useCurrentArea } from '../../hooks/areas';
-import { useAreaScore, useRefreshSafety, useSafetyReports } from '../../hooks/safety';
+import { isNoArea, useAreaScore, useRefreshSafety, useSafetyReports } from '../../hooks/safety';
 
 const NO_REPORTS = {
   icon: 'shield-edit-outline',
   title: 'No reports here yet',
   message: 'Seen a dark lane, a rowdy corner or an incident? File the first report.',
+};
+
+const NO_SUCH_AREA = {
+  icon: 'map-marker-question-outline',
+  tone: 'neutral',
+  title: 'This link names no area in India',
+  message: 'Choose a locality above to see its score.',
 };
 
 const drawReport = (report) => <SafetyReportCard report={report} />;
@@ -50,7 +58,11 @@ const AreaSafetyScreen = ({ route, navigation }) => {
       <Screen title="Area safety">
         <Scroller>
           {areaBox}
-          <QueryView query={{ ...score, refetch: refresh }} />
+          {isNoArea(score) ? (
+            <StateMessage {...NO_SUCH_AREA} />
+          ) : (
+            <QueryView query={{ ...score, refetch: refresh }} />
+          )}
         </Scroller>
       </Screen>
     );

@@ -4,14 +4,18 @@ import Screen from '../../components/common/Screen';
 import Scroller from '../../components/common/Scroller';
 import { cellLabel } from '../../components/safety/looks';
 import SafetyReportForm from '../../components/safety/SafetyReportForm';
-import { useAreaScore } from '../../hooks/safety';
+import { isNoArea, useAreaScore } from '../../hooks/safety';
 import { useChosenArea } from '../../stores/area';
 
-const FormForCell = ({ areaKey }) => (
-  <QueryView query={useAreaScore(areaKey)}>
-    {(cell) => <SafetyReportForm areaKey={areaKey} areaName={cellLabel(cell)} />}
-  </QueryView>
-);
+const FormForCell = ({ areaKey }) => {
+  const score = useAreaScore(areaKey);
+  if (isNoArea(score)) return <SafetyReportForm />;
+  return (
+    <QueryView query={score}>
+      {(cell) => <SafetyReportForm areaKey={areaKey} areaName={cellLabel(cell)} />}
+    </QueryView>
+  );
+};
 
 // A whole city is not filled in, or its centre would be blamed for what happened anywhere in it.
 const FormForOwnLocality = () => {

@@ -3,8 +3,8 @@ import { expect } from '@playwright/test';
 import { tap } from './steps.js';
 
 /**
- * Fails on anything serious that axe finds on the page. If SCREENSHOTS names a folder, a picture
- * of the page is saved there under `name`.
+ * Fails on anything serious that axe finds on the page, and on an icon that the font lacks.
+ * If SCREENSHOTS names a folder, a picture of the page is saved there under `name`.
  */
 export const checkScreen = async (page, name) => {
   if (process.env.SCREENSHOTS) {
@@ -21,6 +21,8 @@ export const checkScreen = async (page, name) => {
     .flatMap(({ id, nodes }) =>
       nodes.map(({ html, failureSummary }) => `${id}: ${html.slice(0, 300)}\n${failureSummary}`),
     );
+  const unknownIcons = page.locator('[aria-hidden][style*=PakkaIcons]', { hasText: '?' });
+  expect.soft(await unknownIcons.count(), `icons missing from the font on ${name}`).toBe(0);
   expect.soft(serious, `accessibility of ${name}`).toEqual([]);
 };
 
