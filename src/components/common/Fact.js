@@ -15,7 +15,7 @@ const Fact = ({ icon, iconColor = colors.brand, children }) => (
 );
 
 const styles = StyleSheet.create({
-  shrink: { flexShrink: 1 },
+  shrink: { flexShrink: 1, minWidth: 0 },
 });
 
 export default Fact;
