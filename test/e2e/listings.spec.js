@@ -103,6 +103,7 @@ test('an owner reads why a listing was refused, corrects it, pauses it and delet
   await checkScreen(page, 'my-listings');
   await tap(page, /2 BHK in Kharadi/, 'link');
   await tap(page, 'Edit');
+  await expect(field(page, 'Monthly rent')).toHaveValue('25,000');
   await fill(page, { Description: 'A quiet flat on the third floor.' });
   await checkScreen(page, 'edit-listing');
   await checkSheet(page, 'Add photo', 'photo-source');

@@ -1,3 +1,4 @@
+import { groupDigits } from '../../../rules/money';
 import TextBox from '../common/TextBox';
 import Field from './Field';
 
@@ -6,7 +7,7 @@ const TextField = ({ form, name, label, hint, optional, grow, ...input }) => (
     {({ value, onChange, ...state }) => (
       <TextBox
         label={label}
-        value={String(value ?? '')}
+        value={typeof value === 'number' ? groupDigits(value) : (value ?? '')}
         onChangeText={onChange}
         {...state}
         {...input}
