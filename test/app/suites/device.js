@@ -88,7 +88,11 @@ export const describeDevice = (stage) => {
   test('a chat is drawn from its end, and rises with the keyboard', async () => {
     await stage.open(`chat/${stage.town.thread.id}`);
     await see('Block or report');
-    await waitFor(() => expect(topList().maintainVisibleContentPosition).toMatchObject({ startRenderingFromBottom: true }));
+    await waitFor(() =>
+      expect(topList().maintainVisibleContentPosition).toMatchObject({
+        startRenderingFromBottom: true,
+      }),
+    );
     const lifted = within(screen.UNSAFE_getByProps({ behavior: 'padding' }));
     expect(lifted.getByLabelText('Message')).toBeOnTheScreen();
   });
