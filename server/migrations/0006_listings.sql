@@ -76,10 +76,12 @@ create index listings_by_rent_of_type_anywhere
 -- Lets a reader who is paging by price keep the order that they began with.
 create table price_changes (
   record_id uuid not null,
+  cell text collate "C" not null,
   old_price integer not null,
   changed_at timestamptz not null
 );
 create index on price_changes (changed_at);
+create index on price_changes (cell, changed_at);
 
 create table saved_listings (
   user_id uuid not null references users on delete cascade,

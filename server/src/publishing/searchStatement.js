@@ -68,7 +68,8 @@ export const searchStatement = (kind, given, shape, filter) => {
   const keepingOldPrices = () => sql`
     with changed as (
       select distinct on (record_id) record_id, old_price from price_changes
-      where changed_at > ${pricedAt} order by record_id, changed_at)
+      where ${allOf(sql`changed_at > ${pricedAt}`, cells && sql`cell = any(${cells})`)}
+      order by record_id, changed_at)
     ${topOfEachCell(sql`r.id not in (select record_id from changed)`)}
     union all
     select r.id, old_price from changed join ${table} r on r.id = record_id

@@ -86,7 +86,12 @@ export const createPublishing = (parts, kind) => {
     await attachPhotos(tx, edited);
     if (edited[priceField] !== record[priceField]) {
       const changedAt = clock.now();
-      await insertPriceChange(tx, { recordId: record.id, oldPrice: record[priceField], changedAt });
+      await insertPriceChange(tx, {
+        recordId: record.id,
+        cell: edited.cell,
+        oldPrice: record[priceField],
+        changedAt,
+      });
     }
     await tellTopics(parts.handedIn.onEdit, tx, { noun, before: record, record: edited });
     return queries.find(tx, record.id);
