@@ -166,8 +166,8 @@ test('a listing fills in the form, with nothing that is private to its owner', a
     'Licensor (owner)': 'Vikram',
     'Licensee (tenant)': 'Asha Rao',
     'Property address': 'Kharadi, Pune',
-    'Monthly rent': '32000',
-    Deposit: '90000',
+    'Monthly rent': '32,000',
+    Deposit: '90,000',
   })) {
     await expect(field(page, label)).toHaveValue(value);
   }

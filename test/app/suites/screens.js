@@ -31,6 +31,11 @@ export const describeScreens = (stage) => {
     }
   });
 
+  test('a suspended person is told why', async () => {
+    await stage.open('', await stage.server.ask('suspendedMember'));
+    await seeSound('Asked for brokerage.');
+  });
+
   test('a new install leads through signing in to a new profile', async () => {
     const phone = '9822012345';
     await stage.open('', null);

@@ -63,6 +63,14 @@ const fillTown = async (server) => {
 const ERRANDS = {
   fillTown,
   newMember: async (server) => signInOf(await server.signUp('Chitra Sen')),
+  suspendedMember: async (server) => {
+    const dev = await server.signUp('Dev Malhotra');
+    const moderator = await server.moderator();
+    await ok(
+      moderator.post(`/moderation/people/${dev.id}/suspend`, { reason: 'Asked for brokerage.' }),
+    );
+    return signInOf(dev);
+  },
 };
 
 process.on('message', async (errand) => {
